@@ -1,0 +1,44 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { User } from '../../core/api/account';
+import { DAY_MS } from '../../core/time';
+import { mapUserRow } from '../account/users';
+import type { Database } from '../database/database';
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Returns the bearer token; only its hash is stored. */
+export async function createSession(
+  db: Database,
+  userId: string,
+  now: number,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: hashToken(token),
+      userId,
+      expiresAt: new Date(now + SESSION_LIFETIME_MS),
+    })
+    .execute();
+  return token;
+}
+
+export async function findSessionUser(
+  db: Database,
+  token: string,
+  now: number,
+): Promise<User | null> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('tokenHash', '=', hashToken(token))
+    .where('expiresAt', '>', new Date(now))
+    .executeTakeFirst();
+  return row ? mapUserRow(row) : null;
+}

@@ -1,0 +1,33 @@
+CREATE TABLE staff_members (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('operator', 'manager', 'crew')),
+  restaurant_id uuid REFERENCES restaurants,
+  CHECK ((role = 'operator') = (restaurant_id IS NULL)),
+  UNIQUE (user_id, restaurant_id)
+);
+CREATE UNIQUE INDEX staff_members_operator ON staff_members (user_id) WHERE role = 'operator';
+CREATE INDEX staff_members_restaurant ON staff_members (restaurant_id);
+
+CREATE TABLE audit_events (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  actor_user_id uuid REFERENCES users ON DELETE SET NULL,
+  restaurant_id uuid REFERENCES restaurants,
+  action text NOT NULL,
+  summary text NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX audit_events_restaurant ON audit_events (restaurant_id, id);
+CREATE INDEX audit_events_actor ON audit_events (actor_user_id);
+
+CREATE TABLE coupons (
+  code text PRIMARY KEY,
+  description text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('percent', 'fixed')),
+  value integer NOT NULL CHECK (value > 0),
+  min_subtotal_cents integer NOT NULL DEFAULT 0,
+  first_order_only boolean NOT NULL DEFAULT false,
+  restaurant_ids uuid[],
+  expires_at timestamptz NOT NULL,
+  active boolean NOT NULL DEFAULT true
+);

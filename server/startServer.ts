@@ -1,0 +1,59 @@
+import { createCatalog } from './catalog/catalog';
+import type { ServerContext, ServerDependencies } from './context';
+import { createDatabase, createPool } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { createEventBus } from './events/eventBus';
+import { createHttpApp } from './http/httpApp';
+import { createJobQueue } from './jobs/jobQueue';
+import { createMailer } from './mail/mailer';
+import { SEND_MAIL_JOB } from './mail/sendMailJob';
+import { SERVER_MODULES } from './modules';
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Finishes the requests and jobs in flight, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  dependencies: ServerDependencies,
+): Promise<RunningServer> {
+  const { settings, logger, clock } = dependencies;
+  const pool = createPool(settings.databaseUrl, logger);
+  const db = createDatabase(pool);
+  await migrateDatabase(db);
+
+  const events = createEventBus(settings.databaseUrl, logger);
+  const jobs = createJobQueue(pool, clock, logger);
+  const mailer = createMailer(settings);
+  const context: ServerContext = {
+    ...dependencies,
+    db,
+    events,
+    jobs,
+    mailer,
+    catalog: createCatalog(db, events),
+  };
+
+  const app = await createHttpApp(context);
+  jobs.registerHandler(SEND_MAIL_JOB, mailer.sendMail);
+  for (const registerModule of SERVER_MODULES) {
+    await registerModule(app, context);
+  }
+
+  await events.start();
+  await jobs.start();
+  const url = await app.listen({ host: settings.host, port: settings.port });
+
+  return {
+    url,
+    context,
+    async stop() {
+      await app.close();
+      await jobs.stop();
+      await events.stop();
+      await db.destroy();
+    },
+  };
+}
