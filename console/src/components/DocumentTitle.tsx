@@ -1,0 +1,3 @@
+export default function DocumentTitle({ title }: { title: string }) {
+  return <title>{`${title} · Preboard Console`}</title>;
+}

@@ -1,0 +1,97 @@
+.field {
+  position: relative;
+  min-width: 0;
+}
+
+.label {
+  display: block;
+  margin-bottom: 6px;
+  color: var(--heading);
+  font-weight: 600;
+}
+
+.control {
+  display: block;
+  width: 100%;
+  min-height: var(--target-size);
+  padding: 8px 12px;
+  border: 1px solid var(--control-border);
+  border-radius: var(--radius-control);
+  background: var(--surface);
+  color: var(--heading);
+  /* Safari on iPad zooms into a field whose text is smaller. */
+  font-size: 1rem;
+}
+
+textarea.control {
+  resize: vertical;
+}
+
+.control::placeholder {
+  color: var(--secondary);
+}
+
+.control:focus-visible {
+  outline: 2px solid var(--brand-fill);
+  outline-offset: -1px;
+}
+
+.control:disabled {
+  border-color: var(--border);
+  background: var(--page);
+  color: var(--secondary);
+}
+
+.control[aria-invalid='true'] {
+  border-color: var(--error-text);
+  outline-color: var(--error-text);
+}
+
+.hint,
+.error {
+  margin-top: 6px;
+  font-size: 0.75rem;
+}
+
+.hint {
+  color: var(--secondary);
+}
+
+.error {
+  color: var(--error-text);
+  font-weight: 600;
+}
+
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: var(--target-size);
+  color: var(--heading);
+  font-weight: 500;
+  cursor: pointer;
+}
+
+.checkbox input {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  margin: 0;
+}
+
+.search {
+  position: relative;
+  min-width: min(100%, 280px);
+  color: var(--secondary);
+}
+
+.search ion-icon {
+  position: absolute;
+  top: 12px;
+  left: 12px;
+  pointer-events: none;
+}
+
+.search .control {
+  padding-left: 40px;
+}

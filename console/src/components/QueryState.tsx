@@ -1,0 +1,43 @@
+import { cloudOfflineOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import styles from './States.module.css';
+
+interface QueryStateProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders `children` once the query has data; until then, placeholders or the error with a retry. */
+export default function QueryState<Data>({
+  query,
+  children,
+}: QueryStateProps<Data>) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.error) {
+    return (
+      <div role="alert">
+        <EmptyState
+          icon={cloudOfflineOutline}
+          title="This did not load"
+          hint={query.error.message}
+          action={
+            <Button variant="primary" onClick={() => query.refetch()}>
+              Try again
+            </Button>
+          }
+        />
+      </div>
+    );
+  }
+  return (
+    <div role="status" aria-label="Loading" className={styles.skeleton}>
+      <div />
+      <div />
+      <div />
+    </div>
+  );
+}

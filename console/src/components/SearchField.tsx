@@ -1,0 +1,31 @@
+import { searchOutline } from 'ionicons/icons';
+import type { ComponentProps } from 'react';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../../core/limits';
+import styles from './Field.module.css';
+import Icon from './Icon';
+
+interface SearchFieldProps extends ComponentProps<'input'> {
+  label: string;
+  onValueChange: (value: string) => void;
+}
+
+export default function SearchField({
+  label,
+  onValueChange,
+  ...inputProps
+}: SearchFieldProps) {
+  return (
+    <div className={styles.search}>
+      <Icon icon={searchOutline} />
+      <input
+        type="search"
+        className={styles.control}
+        aria-label={label}
+        placeholder={label}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+        onChange={event => onValueChange(event.target.value)}
+        {...inputProps}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,24 @@
+import { alertCircle, checkmarkCircle } from 'ionicons/icons';
+import { createPortal } from 'react-dom';
+import { useDialogStack } from './dialogStack';
+import Icon from './Icon';
+import styles from './Toaster.module.css';
+import { useToastStore } from './toasts';
+
+export default function Toaster() {
+  const toast = useToastStore(state => state.toast);
+  // Everything outside a modal dialog is dimmed and hidden from screen readers.
+  const topDialog = useDialogStack(state => state.dialogs.at(-1));
+
+  return createPortal(
+    <div role="status" className={styles.viewport}>
+      {toast && (
+        <div className={styles.toast} data-tone={toast.tone}>
+          <Icon icon={toast.tone === 'error' ? alertCircle : checkmarkCircle} />
+          {toast.message}
+        </div>
+      )}
+    </div>,
+    topDialog ?? document.body,
+  );
+}

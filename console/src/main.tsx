@@ -1,0 +1,4 @@
+import './styles/global.css';
+import { applyPalette } from './styles/applyPalette';
+
+applyPalette();
