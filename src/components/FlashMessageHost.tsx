@@ -1,0 +1,52 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, shadows, spacing, typography } from '../theme';
+
+const FLASH_OPTIONS = {
+  success: { backgroundColor: colors.successText, duration: 2500 },
+  info: { backgroundColor: colors.heading, duration: 4000 },
+  error: { backgroundColor: colors.errorText, duration: 6000 },
+};
+
+export function showFlash(
+  message: string,
+  tone: keyof typeof FLASH_OPTIONS = 'success',
+  options: { description?: string; onPress?(): void } = {},
+): void {
+  showMessage({ message, ...FLASH_OPTIONS[tone], ...options });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Rendered once, by App. Show a message with showFlash. */
+export default function FlashMessageHost() {
+  const safeArea = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View role="status" style={[styles.host, { top: safeArea.top }]}>
+      <FlashMessage
+        floating
+        position="top"
+        statusBarHeight={spacing.xs}
+        animated={!isMotionReduced}
+        style={styles.message}
+        titleStyle={styles.title}
+        textStyle={styles.description}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
+  message: { borderRadius: radii.section, ...shadows.floating },
+  title: { ...typography.label, color: colors.onFill },
+  description: { ...typography.body, color: colors.onFill },
+});

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has VoiceOver or TalkBack read `message` whenever it changes. Browsers ignore
+ * this call and announce elements whose role is "alert" or "status".
+ */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
