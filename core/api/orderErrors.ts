@@ -4,7 +4,8 @@ import type { PickupErrorCode } from '../pickup';
 
 /**
  * Error codes of `POST /orders`. Each is final, with no money held, except
- * `payment_pending`: its outcome follows at `GET /checkouts/:key`.
+ * `payment_pending` and `idempotency_key_reused`: for those, the outcome of the
+ * key's first request is at `GET /checkouts/:key`.
  */
 export type CreateOrderErrorCode =
   | LineErrorCode
@@ -13,6 +14,9 @@ export type CreateOrderErrorCode =
   | 'not_taking_orders'
   | 'slot_full'
   | 'price_changed'
+  | 'order_too_large'
+  | 'too_many_open_orders'
+  | 'too_many_declines'
   | 'payment_required'
   | 'payment_token_invalid'
   | 'payment_declined'

@@ -21,6 +21,14 @@ import { paymentStateSchema, paymentTypeSchema } from './payments';
 import { restaurantSchema } from './restaurants';
 
 const QUANTITY_MESSAGE = `Choose a quantity from 1 to ${MAX_LINE_QUANTITY}.`;
+const MAX_DELAY_MINUTES = 120;
+const DELAY_MESSAGE = `Choose a delay of 1 to ${MAX_DELAY_MINUTES} minutes.`;
+const IDEMPOTENCY_KEY_MESSAGE =
+  'Send an Idempotency-Key of 1 to 100 printable ASCII characters.';
+
+export const idempotencyKeySchema = z
+  .string(IDEMPOTENCY_KEY_MESSAGE)
+  .regex(/^[ -~]{1,100}$/, IDEMPOTENCY_KEY_MESSAGE);
 
 export const orderStatusSchema = z.enum(ORDER_STATUSES);
 const pickupTypeSchema = z.enum(
@@ -108,6 +116,10 @@ export const orderPageSchema = z.object({
 });
 export type OrderPage = z.infer<typeof orderPageSchema>;
 
+/** A restaurant's active orders, earliest pickup first. */
+export const boardSchema = z.object({ orders: z.array(orderSchema) });
+export type Board = z.infer<typeof boardSchema>;
+
 export const listOrdersQuerySchema = z.object({
   scope: z.enum(['active', 'past']).optional(),
   cursor: createTextSchema('The cursor', 200).optional(),
@@ -166,14 +178,23 @@ export const rescheduleOrderRequestSchema = z.object({
   pickupAt: instantSchema,
 });
 
+export const confirmNotificationRequestSchema = z.object({
+  status: orderStatusSchema,
+});
+
 export const changeOrderStatusRequestSchema = z.object({
   status: orderStatusSchema,
   reason: createTextSchema('The reason', MAX_REASON_LENGTH).nullish(),
+  /** The pickup time that staff saw. The change is refused if the traveler has moved it since. */
+  expectedPickupAt: instantSchema.nullish(),
 });
 export type ChangeOrderStatusRequest = z.input<
   typeof changeOrderStatusRequestSchema
 >;
 
 export const delayOrderRequestSchema = z.object({
-  minutes: z.int().min(1).max(120),
+  minutes: z
+    .int(DELAY_MESSAGE)
+    .min(1, DELAY_MESSAGE)
+    .max(MAX_DELAY_MINUTES, DELAY_MESSAGE),
 });

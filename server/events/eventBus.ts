@@ -5,11 +5,21 @@ import type { Logger } from 'pino';
 import type { Database } from '../database/database';
 
 const RECONNECT_DELAY_MS = 500;
+const PROBE_INTERVAL_MS = 10_000;
+const QUERY_TIMEOUT_MS = 8_000;
 
 /** Names a NOTIFY channel and carries its payload type. A payload's JSON must stay under 8,000 bytes. */
 export interface EventChannel<Payload> {
   name: string;
   payloadType?: Payload;
+}
+
+/** The SQL call that publishes an event, for use inside a larger statement. */
+export function buildNotifyExpression<Payload>(
+  channel: EventChannel<Payload>,
+  payload: Payload,
+) {
+  return sql`pg_notify(${channel.name}, ${JSON.stringify(payload)})`;
 }
 
 /** Reaches every server's subscribers when `transaction` commits. */
@@ -18,9 +28,9 @@ export async function publishEvent<Payload>(
   channel: EventChannel<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await sql`SELECT pg_notify(${channel.name}, ${JSON.stringify(
-    payload,
-  )})`.execute(transaction);
+  await sql`SELECT ${buildNotifyExpression(channel, payload)}`.execute(
+    transaction,
+  );
 }
 
 export type EventBus = ReturnType<typeof createEventBus>;
@@ -30,11 +40,16 @@ export function createEventBus(databaseUrl: string, logger: Logger) {
   const reconnectListeners: (() => void)[] = [];
   let client: Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
+  let probeTimer: NodeJS.Timeout | undefined;
   let isListening = false;
   let isStopping = false;
 
   async function connect(): Promise<void> {
-    client = new Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: QUERY_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+    });
     client.on('error', error =>
       logger.warn({ err: error }, 'LISTEN connection lost'),
     );
@@ -68,6 +83,12 @@ export function createEventBus(databaseUrl: string, logger: Logger) {
     }
   }
 
+  // A connection that only listens would never notice that its peer is gone.
+  async function probeConnection(): Promise<void> {
+    const probedClient = isListening ? client : undefined;
+    await probedClient?.query('SELECT 1').catch(() => probedClient.end());
+  }
+
   return {
     /** Call before `start`. */
     subscribe<Payload>(
@@ -83,10 +104,15 @@ export function createEventBus(databaseUrl: string, logger: Logger) {
     },
 
     isListening: () => isListening,
-    start: connect,
+
+    async start(): Promise<void> {
+      await connect();
+      probeTimer = setInterval(probeConnection, PROBE_INTERVAL_MS);
+    },
 
     async stop(): Promise<void> {
       isStopping = true;
+      clearInterval(probeTimer);
       clearTimeout(reconnectTimer);
       await client?.end();
     },
