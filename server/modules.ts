@@ -20,11 +20,13 @@ import { registerReportsModule } from './reports/module';
 import { registerSearchModule } from './search/module';
 import { registerStaffModule } from './staff/module';
 
-/** Each module registers its routes, job handlers and event subscriptions. */
-export const SERVER_MODULES: ((
+/** Registers a subject's routes, job handlers and event subscriptions. */
+export type ServerModule = (
   app: HttpApp,
   context: ServerContext,
-) => void | Promise<void>)[] = [
+) => void | Promise<void>;
+
+export const SERVER_MODULES: ServerModule[] = [
   registerAccountModule,
   registerAuthModule,
   registerAuditModule,

@@ -3,11 +3,13 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase, createPool } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createEventBus } from './events/eventBus';
-import { createHttpApp } from './http/httpApp';
+import { createHttpApp, type HttpApp } from './http/httpApp';
 import { createJobQueue } from './jobs/jobQueue';
 import { createMailer } from './mail/mailer';
 import { SEND_MAIL_JOB } from './mail/sendMailJob';
-import { SERVER_MODULES } from './modules';
+import { SERVER_MODULES, type ServerModule } from './modules';
+
+const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 50;
 
 export interface RunningServer {
   url: string;
@@ -16,8 +18,22 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function closeHttpApp(app: HttpApp): Promise<void> {
+  // A keep-alive connection whose request finishes after close() would stay open until its timeout.
+  const sweepTimer = setInterval(
+    () => app.server.closeIdleConnections(),
+    IDLE_CONNECTION_SWEEP_INTERVAL_MS,
+  );
+  try {
+    await app.close();
+  } finally {
+    clearInterval(sweepTimer);
+  }
+}
+
 export async function startServer(
   dependencies: ServerDependencies,
+  modules: ServerModule[] = SERVER_MODULES,
 ): Promise<RunningServer> {
   const { settings, logger, clock } = dependencies;
   const pool = createPool(settings.databaseUrl, logger);
@@ -38,7 +54,7 @@ export async function startServer(
 
   const app = await createHttpApp(context);
   jobs.registerHandler(SEND_MAIL_JOB, mailer.sendMail);
-  for (const registerModule of SERVER_MODULES) {
+  for (const registerModule of modules) {
     await registerModule(app, context);
   }
 
@@ -50,7 +66,7 @@ export async function startServer(
     url,
     context,
     async stop() {
-      await app.close();
+      await closeHttpApp(app);
       await jobs.stop();
       await events.stop();
       await db.destroy();

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
+import type { DeviceRegistration } from '../../core/api/account';
 
 export interface AccountTables {
   users: {
@@ -15,5 +16,44 @@ export interface AccountTables {
     tokenHash: Buffer;
     userId: string;
     expiresAt: Date;
+  };
+  signInCodes: {
+    email: string;
+    codeHash: Buffer;
+    attemptCount: number;
+    expiresAt: Date;
+  };
+  passkeys: {
+    id: Generated<string>;
+    userId: string;
+    credentialId: string;
+    publicKey: Buffer;
+    /** pg reads a bigint as a string. */
+    signatureCounter: ColumnType<string, number, number>;
+    name: string;
+    createdAt: Date;
+    lastUsedAt: Date | null;
+  };
+  passkeyChallenges: {
+    challenge: string;
+    userId: string | null;
+    expiresAt: Date;
+  };
+  devices: {
+    id: string;
+    userId: string;
+    sessionTokenHash: Buffer;
+    platform: DeviceRegistration['platform'];
+    registeredAt: Date;
+  };
+  favorites: {
+    userId: string;
+    restaurantId: string;
+    createdAt: Generated<Date>;
+  };
+  rateLimitCounters: {
+    key: string;
+    expiresAt: Date;
+    hitCount: number;
   };
 }

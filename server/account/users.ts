@@ -19,3 +19,12 @@ export async function findOrCreateUser(
     .executeTakeFirstOrThrow();
   return mapUserRow(row);
 }
+
+export async function getUser(db: Database, userId: string): Promise<User> {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return mapUserRow(row);
+}

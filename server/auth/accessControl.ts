@@ -28,8 +28,9 @@ declare module 'fastify' {
   }
 }
 
-export function getBearerToken(request: FastifyRequest): string | undefined {
-  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+/** Empty when the request carries none. */
+export function getBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
 }
 
 export function requireUser(request: FastifyRequest): User {

@@ -3,10 +3,12 @@ import type { User } from '../../core/api/account';
 import { DAY_MS } from '../../core/time';
 import { mapUserRow } from '../account/users';
 import type { Database } from '../database/database';
+import { publishEvent } from '../events/eventBus';
+import { ACCESS_REVOKED_CHANNEL } from './accessEvents';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
@@ -41,4 +43,18 @@ export async function findSessionUser(
     .where('expiresAt', '>', new Date(now))
     .executeTakeFirst();
   return row ? mapUserRow(row) : null;
+}
+
+export async function revokeSession(
+  db: Database,
+  userId: string,
+  token: string,
+): Promise<void> {
+  await db.transaction().execute(async transaction => {
+    await transaction
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', hashToken(token))
+      .execute();
+    await publishEvent(transaction, ACCESS_REVOKED_CHANNEL, { userId });
+  });
 }

@@ -6,6 +6,7 @@ export class HttpError extends Error {
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string> = {},
   ) {
     super(message);
   }
@@ -16,6 +17,15 @@ export function createNotFoundError(resourceName: string): HttpError {
     404,
     'not_found',
     `We could not find that ${resourceName}.`,
+  );
+}
+
+export function createUnavailableError(): HttpError {
+  return new HttpError(
+    503,
+    'unavailable',
+    'Preboard is unavailable for a moment. Please try again.',
+    { 'retry-after': '2' },
   );
 }
 
