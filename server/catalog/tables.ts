@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { ModifierGroup } from '../../core/api/menus';
 import type { OpeningPeriod, PickupZone } from '../../core/api/restaurants';
 import type { Allergen, DietaryTag } from '../../core/dietary';
@@ -16,6 +16,7 @@ export interface CatalogTables {
     indoorMapAvailable: Generated<boolean>;
     terminals: string[];
     planVersion: number | null;
+    version: GeneratedAlways<string>;
   };
   restaurants: {
     id: Generated<string>;
@@ -38,6 +39,7 @@ export interface CatalogTables {
     pickupZone: PickupZone;
     acceptingOrders: Generated<boolean>;
     taxRateMillionths: number;
+    version: GeneratedAlways<string>;
   };
   menuItems: {
     id: Generated<string>;
@@ -52,5 +54,16 @@ export interface CatalogTables {
     modifierGroups: OptionalJsonColumn<ModifierGroup[]>;
     dietaryTags: Generated<DietaryTag[]>;
     allergens: Allergen[] | null;
+  };
+  images: {
+    id: Generated<string>;
+    uploaderRestaurantId: string | null;
+    usedAsCover: Generated<boolean>;
+    createdAt: Generated<Date>;
+  };
+  imageVariants: {
+    imageId: string;
+    maxWidth: number;
+    bytes: Buffer;
   };
 }

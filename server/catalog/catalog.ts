@@ -1,0 +1,172 @@
+import { LRUCache } from 'lru-cache';
+import type { MenuItem } from '../../core/api/menus';
+import type { Restaurant } from '../../core/api/restaurants';
+import type { Database } from '../database/database';
+import type { EventBus } from '../events/eventBus';
+import { createNotFoundError } from '../http/httpError';
+import { getAirport, listAirports } from './airports';
+import { createAirportVersionTracker } from './airportVersions';
+import { CATALOG_CHANGED_CHANNEL } from './catalogEvents';
+import { findItemsWithRestaurantVersion, listMenuItems } from './menuItems';
+import {
+  getRestaurant,
+  listAirportRestaurants,
+  type VersionedRestaurant,
+} from './restaurants';
+import { type SerializedJson, serializeJson } from './serializedJson';
+import { createVersionedCache } from './versionedCache';
+
+const MAX_CACHED_RESTAURANTS = 5_000;
+const MAX_CACHED_MENU_BYTES = 24 * 1024 * 1024;
+
+/** Reads come from memory, less than one second behind the database. An unknown id throws a 404 HttpError. */
+export interface Catalog {
+  getSerializedAirports(): Promise<SerializedJson>;
+  getSerializedRestaurants(airportId: string): Promise<SerializedJson>;
+  getSerializedMenu(restaurantId: string): Promise<SerializedJson>;
+  getCachedRestaurant(restaurantId: string): Promise<Restaurant>;
+  /** Changes with the airport, its restaurants and their menus. */
+  getAirportVersion(airportId: string): Promise<string>;
+  /** Never stale: use it to price an order. `itemsById` omits ids that are not on this menu. */
+  getCurrentItems(
+    restaurantId: string,
+    itemIds: readonly string[],
+  ): Promise<{
+    restaurant: Restaurant;
+    itemsById: ReadonlyMap<string, MenuItem>;
+  }>;
+  /** Makes the next read see everything committed so far. */
+  expireVersions(): void;
+}
+
+function createCatalogCaches(db: Database) {
+  return {
+    airportList: createVersionedCache({
+      maxSize: 1,
+      calculateSize: () => 1,
+      loadValue: async () => serializeJson(await listAirports(db)),
+    }),
+    restaurantLists: createVersionedCache({
+      async loadValue(airportId) {
+        const entries = await listAirportRestaurants(db, airportId);
+        return {
+          body: serializeJson(entries.map(entry => entry.restaurant)),
+          entriesById: new Map(
+            entries.map(entry => [entry.restaurant.id, entry]),
+          ),
+        };
+      },
+      maxSize: MAX_CACHED_RESTAURANTS,
+      calculateSize: list => list.entriesById.size,
+    }),
+    menus: createVersionedCache({
+      async loadValue(restaurantId) {
+        const [restaurant, items] = await Promise.all([
+          getRestaurant(db, restaurantId),
+          listMenuItems(db, restaurantId),
+        ]);
+        return serializeJson({ restaurant, items });
+      },
+      maxSize: MAX_CACHED_MENU_BYTES,
+      calculateSize: body => body.gzipBytes.length,
+    }),
+    airportIdsByRestaurantId: new LRUCache<string, string>({
+      max: MAX_CACHED_RESTAURANTS,
+    }),
+  };
+}
+
+export function createCatalog(db: Database, events: EventBus): Catalog {
+  const caches = createCatalogCaches(db);
+  const tracker = createAirportVersionTracker(db);
+  events.subscribe(CATALOG_CHANGED_CHANNEL, tracker.expireSnapshot);
+
+  /** For a row known to exist: repeats `findValue` on a new snapshot when the row is newer than the current one. */
+  async function getWithRefresh<Value>(
+    resourceName: string,
+    findValue: () => Promise<Value | undefined>,
+  ): Promise<Value> {
+    let value = await findValue();
+    if (!value) {
+      tracker.expireSnapshot();
+      value = await findValue();
+    }
+    if (!value) {
+      throw createNotFoundError(resourceName);
+    }
+    return value;
+  }
+
+  async function findAirportVersion(airportId: string) {
+    return (await tracker.getVersions()).get(airportId);
+  }
+
+  async function getAirportVersion(airportId: string): Promise<string> {
+    const version = await findAirportVersion(airportId);
+    if (version) {
+      return version;
+    }
+    const airport = await getAirport(db, airportId);
+    return getWithRefresh('airport', () => findAirportVersion(airport.id));
+  }
+
+  async function getRestaurantList(airportId: string) {
+    const version = await getAirportVersion(airportId);
+    return caches.restaurantLists.getValue(airportId, version);
+  }
+
+  async function getAirportId(restaurantId: string): Promise<string> {
+    let airportId = caches.airportIdsByRestaurantId.get(restaurantId);
+    if (!airportId) {
+      airportId = (await getRestaurant(db, restaurantId)).airportId;
+      caches.airportIdsByRestaurantId.set(restaurantId, airportId);
+    }
+    return airportId;
+  }
+
+  async function getVersionedRestaurant(
+    restaurantId: string,
+  ): Promise<VersionedRestaurant> {
+    const airportId = await getAirportId(restaurantId);
+    return getWithRefresh('restaurant', async () =>
+      (await getRestaurantList(airportId)).entriesById.get(restaurantId),
+    );
+  }
+
+  return {
+    getAirportVersion,
+    expireVersions: tracker.expireSnapshot,
+
+    async getSerializedAirports() {
+      const versions = await tracker.getVersions();
+      return caches.airportList.getValue('all', [...versions.values()].join());
+    },
+
+    async getSerializedRestaurants(airportId) {
+      return (await getRestaurantList(airportId)).body;
+    },
+
+    async getSerializedMenu(restaurantId) {
+      const { version } = await getVersionedRestaurant(restaurantId);
+      return caches.menus.getValue(restaurantId, version);
+    },
+
+    async getCachedRestaurant(restaurantId) {
+      return (await getVersionedRestaurant(restaurantId)).restaurant;
+    },
+
+    async getCurrentItems(restaurantId, itemIds) {
+      const [cached, rows] = await Promise.all([
+        getVersionedRestaurant(restaurantId),
+        findItemsWithRestaurantVersion(db, restaurantId, itemIds),
+      ]);
+      const isCacheCurrent = rows[0]?.restaurantVersion === cached.version;
+      return {
+        restaurant: isCacheCurrent
+          ? cached.restaurant
+          : await getRestaurant(db, restaurantId),
+        itemsById: new Map(rows.map(({ item }) => [item.id, item])),
+      };
+    },
+  };
+}
