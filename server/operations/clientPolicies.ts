@@ -1,4 +1,6 @@
 import { APP_BASE_PATH, CONSOLE_BASE_PATH } from '../../core/links';
+import { PAYMENT_PAGE_BASE_PATH } from '../../core/paymentLinks';
+import { PAYMENT_PAGE_CSP_DIRECTIVES } from '../paypal/paymentPagePolicy';
 import type { Settings } from '../settings';
 import type { WebClient } from './webClients';
 
@@ -12,6 +14,7 @@ function buildHelmetOptions(directives: Record<string, string[]>) {
     contentSecurityPolicy: { useDefaults: false, directives },
     // Already set on every response.
     strictTransportSecurity: false,
+    referrerPolicy: { policy: 'strict-origin' },
     // Payment approval talks to a popup window.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
   } as const;
@@ -48,6 +51,10 @@ export function listWebClients({ publicUrl }: Settings): WebClient[] {
         connectSrc: apiSources,
         objectSrc: ["'none'"],
       }),
+    },
+    {
+      basePath: PAYMENT_PAGE_BASE_PATH,
+      helmetOptions: buildHelmetOptions(PAYMENT_PAGE_CSP_DIRECTIVES),
     },
   ];
 }
