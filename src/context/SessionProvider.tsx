@@ -9,6 +9,7 @@ import {
 } from 'react';
 import type { Session } from '../../core/api/auth';
 import { hasErrorCode } from '../api/ApiError';
+import { createAccountQuery } from '../queries/account';
 import type { PersistedCache } from '../queries/persistedCache';
 import { queryKeys } from '../queries/queryKeys';
 import { useServices } from './ServicesContext';
@@ -29,8 +30,7 @@ export default function SessionProvider({ cache, children }: Props) {
   const isSignedIn = status === 'signedIn';
 
   const { data: user } = useQuery({
-    queryKey: queryKeys.account,
-    queryFn: () => api.account.getAccount(),
+    ...createAccountQuery(api),
     enabled: isSignedIn,
   });
 

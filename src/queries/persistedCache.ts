@@ -1,16 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import type { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '../../core/time';
-import { createBoundedStorage } from '../storage/boundedStorage';
+import {
+  createBoundedStorage,
+  listStorageKeys,
+} from '../storage/boundedStorage';
 import { decodeStoredValue, encodeStoredValue } from '../storage/storedValue';
 import { queryKeys } from './queryKeys';
 
 /** Increase it whenever a cached API shape changes; older entries are then discarded. */
 const CACHE_VERSION = '1';
+const KEY_PREFIX = 'preboard.cache.';
 const MAX_AGE_MS = 90 * DAY_MS;
 
 function createScopePersister(scope: string, maxLength: number) {
-  const prefix = `preboard.cache.${scope}`;
+  const prefix = KEY_PREFIX + scope;
   return experimental_createQueryPersister({
     prefix,
     storage: createBoundedStorage(prefix, maxLength),
@@ -19,6 +24,11 @@ function createScopePersister(scope: string, maxLength: number) {
     serialize: encodeStoredValue,
     deserialize: decodeStoredValue,
   });
+}
+
+/** Removes every stored query. The cart and the session are stored elsewhere. */
+export async function deletePersistedQueries(): Promise<void> {
+  await AsyncStorage.multiRemove(await listStorageKeys(KEY_PREFIX));
 }
 
 export type PersistedCache = ReturnType<typeof createPersistedCache>;

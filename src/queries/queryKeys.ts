@@ -11,6 +11,12 @@ export const queryKeys = {
   menu: (restaurantId?: string | null) => ['menu', restaurantId],
   pickupSlots: (restaurantId?: string | null) => ['slots', restaurantId],
   search: (request: SearchRequest) => ['search', request],
+  pushPermission: ['pushPermission'],
+  receiptFile: (orderId: string, version: number) => [
+    'receiptFile',
+    orderId,
+    version,
+  ],
 
   /** Everything in this scope is removed when a session starts or ends. */
   userScope: ['user'],
@@ -22,5 +28,9 @@ export const queryKeys = {
   favorites: ['user', 'favorites'],
   passkeys: ['user', 'passkeys'],
   allOffers: ['user', 'offers'],
-  offers: (airportId?: string) => ['user', 'offers', airportId],
+  offers: (airportId: string | undefined, isSignedIn: boolean) => [
+    'user',
+    'offers',
+    { airportId, isSignedIn },
+  ],
 } as const;

@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+export async function listStorageKeys(keyPrefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter(key => key.startsWith(keyPrefix));
+}
+
 /**
  * The AsyncStorage entries under `keyPrefix`, limited to `maxLength` characters
  * in total. The least recently written entries are evicted first. Call
@@ -42,9 +47,8 @@ export function createBoundedStorage(keyPrefix: string, maxLength: number) {
     },
 
     async entries(): Promise<[key: string, value: string][]> {
-      const keys = await AsyncStorage.getAllKeys();
       const pairs = await AsyncStorage.multiGet(
-        keys.filter(key => key.startsWith(keyPrefix)),
+        await listStorageKeys(keyPrefix),
       );
       return pairs.map(([key, value]) => {
         lengthsByKey.set(key, value?.length ?? 0);

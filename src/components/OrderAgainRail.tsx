@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { listRepeatableOrders } from '../../core/reorder';
+import OrderAgainCard from '../orders/OrderAgainCard';
+import { useRestaurants } from '../queries/catalog';
+import { usePastOrders } from '../queries/orders';
+import { spacing } from '../theme';
+import SectionTitle from './SectionTitle';
+
+const MAX_CARD_COUNT = 5;
+
+/** Recent distinct orders at this airport, each one tap from Checkout. */
+export default function OrderAgainRail({ airportId }: { airportId: string }) {
+  const { data: pastOrders } = usePastOrders();
+  const { data: restaurants } = useRestaurants(airportId);
+
+  const suggestions = useMemo(
+    () =>
+      listRepeatableOrders(pastOrders ?? [])
+        .flatMap(order => {
+          const restaurant = restaurants?.find(
+            ({ id }) => id === order.restaurantId,
+          );
+          return restaurant ? [{ order, restaurant }] : [];
+        })
+        .slice(0, MAX_CARD_COUNT),
+    [pastOrders, restaurants],
+  );
+  if (suggestions.length === 0) {
+    return null;
+  }
+
+  const isSingleCard = suggestions.length === 1;
+  return (
+    <View>
+      <SectionTitle title="Order again" style={styles.title} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEnabled={!isSingleCard}
+        contentContainerStyle={[styles.cards, isSingleCard && styles.fill]}
+      >
+        {suggestions.map(suggestion => (
+          <OrderAgainCard
+            key={suggestion.order.id}
+            {...suggestion}
+            style={isSingleCard ? styles.fill : styles.card}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: spacing.gutter },
+  cards: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  card: { width: 288 },
+  fill: { flex: 1 },
+});

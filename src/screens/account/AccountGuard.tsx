@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import type { User } from '../../../core/api/account';
+import QueryFallback from '../../components/QueryFallback';
+import SignInGuard from '../../components/SignInGuard';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { createAccountQuery } from '../../queries/account';
+
+/** Renders its children once the signed-in user's account has loaded. */
+export default function AccountGuard({
+  children,
+}: {
+  children(user: User): ReactNode;
+}) {
+  const { api } = useServices();
+  const query = useQuery({
+    ...createAccountQuery(api),
+    enabled: useSession().isSignedIn,
+  });
+  return (
+    <SignInGuard
+      icon="person-outline"
+      title="Your Preboard account"
+      message="Sign in to save payment methods, keep favorites and hear when your food is ready."
+    >
+      {query.data ? children(query.data) : <QueryFallback query={query} />}
+    </SignInGuard>
+  );
+}

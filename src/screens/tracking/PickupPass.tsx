@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '../../../core/api/orders';
+import { canReschedule } from '../../../core/orderStatus';
+import { formatDayAndTime } from '../../../core/time';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import { useIsOffline } from '../../connection/connectionState';
+import { colors, fonts, radii, shadows, spacing } from '../../theme';
+import QrCode from './QrCode';
+
+function PassField({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.field}>
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant="label">{value}</AppText>
+    </View>
+  );
+}
+
+/** What the traveler shows at the counter. It turns green when the order is ready. */
+export default function PickupPass({ order }: { order: Order }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const isReady = order.status === 'ready';
+
+  return (
+    <View style={styles.pass}>
+      <View style={[styles.top, isReady && styles.readyTop]}>
+        <View>
+          <AppText variant="label" color="onFill">
+            Pickup code
+          </AppText>
+          <AppText
+            role="heading"
+            aria-level={2}
+            // Spaces make a screen reader spell the code.
+            aria-label={`Pickup code ${[...order.pickupCode].join(' ')}`}
+            maxFontSizeMultiplier={1.5}
+            color="onFill"
+            style={styles.code}
+          >
+            {order.pickupCode}
+          </AppText>
+          <AppText variant="caption" color="onFill">
+            Show it at the counter
+          </AppText>
+        </View>
+        <QrCode text={order.pickupCode} label="QR code for pickup" size={116} />
+      </View>
+      <View style={styles.bottom}>
+        <PassField
+          label="Pickup time"
+          value={formatDayAndTime(order.pickupAt, order.restaurant.timezone)}
+        />
+        {canReschedule(order.status) && (
+          <Button
+            label="Change"
+            aria-label="Change pickup time"
+            variant="secondary"
+            size="small"
+            disabled={isOffline}
+            onPress={() =>
+              navigation.navigate('PickupTime', {
+                restaurantId: order.restaurantId,
+                orderId: order.id,
+              })
+            }
+          />
+        )}
+        {isReady && (
+          <PassField
+            label="Pick up at"
+            value={order.restaurant.pickupPoint || order.restaurant.name}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pass: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.pill,
+    borderTopRightRadius: radii.pill,
+    backgroundColor: colors.brandFill,
+  },
+  readyTop: { backgroundColor: colors.successText },
+  code: {
+    fontFamily: fonts.extraBold,
+    fontSize: 34,
+    lineHeight: 44,
+    letterSpacing: 1,
+  },
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  field: { flexShrink: 1, gap: 2 },
+});
