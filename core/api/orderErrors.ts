@@ -19,6 +19,7 @@ export type CreateOrderErrorCode =
   | 'too_many_declines'
   | 'payment_required'
   | 'payment_token_invalid'
+  | 'payment_unavailable'
   | 'payment_declined'
   | 'payment_abandoned'
   | 'payment_pending'

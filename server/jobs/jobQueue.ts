@@ -1,20 +1,22 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
 import type { Clock } from '../clock';
-import type { Database } from '../database/database';
+import { createDatabase, type Database } from '../database/database';
+import { runWorker } from './runWorker';
 
-const POLL_INTERVAL_MS = 500;
-const BATCH_SIZE = 20;
 const MAINTENANCE_INTERVAL_SECONDS = 10;
-// Exponential backoff from one second; 17 retries span about three days.
+/** With exponential backoff from one second, about two days. */
+const MAX_RETRIES = 17;
 const QUEUE_OPTIONS = {
-  retryLimit: 17,
+  // Above MAX_RETRIES, so that pg-boss never discards a job before its failure is recorded.
+  retryLimit: 1_000,
   retryDelay: 1,
   retryBackoff: true,
   expireInSeconds: 60,
+  retentionMinutes: 365 * 24 * 60,
 };
 
 /** Names a queue and carries its payload type. */
@@ -23,9 +25,12 @@ export interface JobType<Payload extends object> {
   payloadType?: Payload;
 }
 
+type JobHandler<Payload> = (payload: Payload) => Promise<void>;
+
 export type JobQueue = ReturnType<typeof createJobQueue>;
 
 export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
+  const db = createDatabase(pool);
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
     schedule: false,
@@ -36,51 +41,70 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
   );
 
   const workers = new Map<string, () => Promise<void>>();
+  const stopController = new AbortController();
   let runningWorkers: Promise<void>[] = [];
-  let isStopping = false;
 
-  async function runJob<Payload>(
-    job: PgBoss.Job<Payload>,
-    handler: (payload: Payload) => Promise<void>,
-  ) {
+  // Of the payload only `orderId` is recorded, since other fields may identify a person.
+  async function recordExhaustedJob(job: PgBoss.Job<object>): Promise<void> {
+    logger.error({ job: job.name, jobId: job.id }, 'Job exhausted its retries');
+    const subject =
+      'orderId' in job.data ? ` for order ${job.data.orderId}` : '';
+    await recordAuditEvent(db, {
+      actorUserId: null,
+      restaurantId: null,
+      action: 'job.fail',
+      summary: `Job ${job.name}${subject} still failed after ${MAX_RETRIES} retries (job id ${job.id})`,
+    });
+  }
+
+  async function runJob<Payload extends object>(
+    job: PgBoss.JobWithMetadata<Payload>,
+    handler: JobHandler<Payload>,
+    onExhausted?: JobHandler<Payload>,
+  ): Promise<void> {
     try {
       await handler(job.data);
     } catch (error) {
       logger.warn({ err: error, job: job.name, jobId: job.id }, 'Job failed');
-      await boss.fail(job.name, job.id);
-      return;
+      if (job.retryCount < MAX_RETRIES) {
+        await boss.fail(job.name, job.id);
+        return;
+      }
+      await onExhausted?.(job.data);
+      await recordExhaustedJob(job);
     }
     // Deleted rather than archived, since a payload may hold an e-mail address.
     await boss.deleteJob(job.name, job.id);
   }
 
-  // boss.work() would fail a whole batch for one job, and rejects unhandled while PostgreSQL is down.
-  async function pollQueue<Payload>(
-    name: string,
-    handler: (payload: Payload) => Promise<void>,
-  ) {
-    while (!isStopping) {
-      const jobs = await boss
-        .fetch<Payload>(name, { batchSize: BATCH_SIZE, priority: false })
-        .catch(error => {
-          logger.warn({ err: error, job: name }, 'Job fetch failed');
-          return [];
-        });
-      // A job whose result could not be saved expires and runs again.
-      await Promise.allSettled(jobs.map(job => runJob(job, handler)));
-      if (jobs.length < BATCH_SIZE) {
-        await sleep(POLL_INTERVAL_MS);
-      }
-    }
-  }
-
   return {
-    /** A job runs at least once, so `handler` must be idempotent. Throwing retries it. */
+    /**
+     * A job runs at least once, so `handler` must be idempotent. Throwing retries
+     * it; after the last retry, `onExhausted` runs and the audit log records it.
+     */
     registerHandler<Payload extends object>(
       type: JobType<Payload>,
-      handler: (payload: Payload) => Promise<void>,
+      handler: JobHandler<Payload>,
+      onExhausted?: JobHandler<Payload>,
     ): void {
-      workers.set(type.name, () => pollQueue(type.name, handler));
+      workers.set(type.name, () =>
+        runWorker({
+          fetchJobs: batchSize =>
+            boss.fetch<Payload>(type.name, {
+              batchSize,
+              priority: false,
+              includeMetadata: true,
+            }),
+          runJob: job => runJob(job, handler, onExhausted),
+          // A job whose result could not be saved expires and runs again.
+          reportError: error =>
+            logger.warn(
+              { err: error, job: type.name },
+              'Job queue query failed',
+            ),
+          stopSignal: stopController.signal,
+        }),
+      );
     },
 
     /** Enqueues within `transaction`. `runAt` is a time on the server's clock. */
@@ -112,7 +136,7 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
 
     /** Waits for the jobs in flight. */
     async stop(): Promise<void> {
-      isStopping = true;
+      stopController.abort();
       await Promise.all(runningWorkers);
       await boss.stop({ graceful: false });
     },

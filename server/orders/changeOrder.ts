@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { buildNotifyExpression } from '../events/eventBus';
 import { listFollowUpEffects } from './followUpEffects';
 import type { OrderChange } from './orderChanges';
-import { ORDER_CHANGED_CHANNEL } from './orderEvents';
+import { buildOrderChangedEvent, ORDER_CHANGED_CHANNEL } from './orderEvents';
 import {
   isVisibleStatus,
   loadOrderRecord,
@@ -22,11 +22,10 @@ async function writeRows(
   const isVisibleChange =
     isVisibleStatus(order.status) && (change.order || change.payment?.state);
   const notification = isVisibleChange
-    ? buildNotifyExpression(ORDER_CHANGED_CHANNEL, {
-        orderId: order.id,
-        userId: order.userId,
-        restaurantId: order.restaurantId,
-      })
+    ? buildNotifyExpression(
+        ORDER_CHANGED_CHANNEL,
+        buildOrderChangedEvent(order),
+      )
     : sql`NULL`;
   await db
     .with('updatedOrder', query =>

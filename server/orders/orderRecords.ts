@@ -88,39 +88,24 @@ export function mapRowToOrder(row: JoinedOrderRow): Order {
   return mapRecordToOrder(mapRowToRecord(row));
 }
 
-async function loadFirstRecord(
-  query: ReturnType<typeof selectOrderRows>,
+export async function loadOrderRecord(
+  db: Database,
+  orderId: string,
 ): Promise<OrderRecord> {
   return mapRowToRecord(
-    await query.executeTakeFirstOrThrow(() => createNotFoundError('order')),
-  );
-}
-
-export function loadOrderRecord(
-  db: Database,
-  orderId: string,
-): Promise<OrderRecord> {
-  return loadFirstRecord(selectOrderRows(db).where('orders.id', '=', orderId));
-}
-
-export function loadVisibleOrderRecord(
-  db: Database,
-  orderId: string,
-): Promise<OrderRecord> {
-  return loadFirstRecord(
-    selectVisibleOrderRows(db).where('orders.id', '=', orderId),
-  );
-}
-
-/** Another user's order is a 404, the same as one that does not exist. */
-export function loadUserOrderRecord(
-  db: Database,
-  userId: string,
-  orderId: string,
-): Promise<OrderRecord> {
-  return loadFirstRecord(
-    selectVisibleOrderRows(db)
+    await selectOrderRows(db)
       .where('orders.id', '=', orderId)
-      .where('orders.userId', '=', userId),
+      .executeTakeFirstOrThrow(() => createNotFoundError('order')),
   );
+}
+
+export async function loadVisibleOrderRecord(
+  db: Database,
+  orderId: string,
+): Promise<OrderRecord> {
+  const record = await loadOrderRecord(db, orderId);
+  if (!isVisibleStatus(record.order.status)) {
+    throw createNotFoundError('order');
+  }
+  return record;
 }
