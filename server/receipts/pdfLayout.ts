@@ -8,6 +8,7 @@ import { FONTS_DIRECTORY } from '../resourcePaths';
 export const PAGE_MARGIN = 56;
 export const CONTENT_WIDTH = 612 - 2 * PAGE_MARGIN;
 
+// These copies of Inter have no OpenType layout tables, which would cost ten times the rest of a receipt to parse.
 const FONTS = {
   regular: readFileSync(path.join(FONTS_DIRECTORY, 'Inter-Regular.ttf')),
   bold: readFileSync(path.join(FONTS_DIRECTORY, 'Inter-Bold.ttf')),
@@ -59,9 +60,12 @@ export function reserveHeight(pdf: Pdf, height: number): void {
   }
 }
 
-/** Composes accents, and folds line breaks and control characters so that no text can outgrow a page. */
+/** Composes accents, drops emoji (Inter has none), and folds line breaks so that no text can outgrow a page. */
 function normalizeText(text: string): string {
-  return text.normalize('NFC').replace(/[\s\p{Control}]+/gu, ' ');
+  return text
+    .normalize('NFC')
+    .replace(/\p{Emoji_Presentation}|\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[\s\p{Control}]+/gu, ' ');
 }
 
 /** Draws `rawCells` side by side, on one page, and moves below the tallest. */
