@@ -26,7 +26,7 @@ export default function RemoteImage({
       <Icon name="restaurant-outline" size={24} color="brandBorder" />
       {path !== null && (
         <Image
-          source={api.getImageUrl(path, width)}
+          source={api.buildImageUrl(path, width)}
           recyclingKey={path}
           accessibilityLabel=""
           contentFit="cover"

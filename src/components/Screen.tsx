@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useFloatingBarInset } from '../context/FloatingBarInsetContext';
 import { colors, spacing } from '../theme';
 import OfflineBanner from './OfflineBanner';
+import ScrollContent from './ScrollContent';
 
 interface ScreenProps {
   /** Usually a ScreenHeader. The offline banner appears below it. */
@@ -34,8 +33,6 @@ export default function Screen({
   contentStyle,
   children,
 }: ScreenProps) {
-  const bottomInset = useFloatingBarInset();
-  const paddingBottom = spacing.gutter + (footer ? 0 : bottomInset);
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
@@ -45,18 +42,15 @@ export default function Screen({
       {header}
       {Boolean(header) && <OfflineBanner />}
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+        <ScrollContent
           refreshControl={refreshControl}
           contentContainerStyle={[
-            styles.scrollContent,
-            { paddingBottom },
+            Boolean(footer) && styles.aboveFooter,
             contentStyle,
           ]}
         >
           {children}
-        </ScrollView>
+        </ScrollContent>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
@@ -67,5 +61,5 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+  aboveFooter: { paddingBottom: spacing.gutter },
 });

@@ -14,8 +14,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colors, fonts, radii, spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import AppText from './AppText';
+import { inputStyles } from './inputStyles';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -75,9 +76,10 @@ export default function TextField({
             onBlur?.(event);
           }}
           style={[
+            inputStyles.base,
             styles.input,
             multiline && styles.multiline,
-            isFocused && styles.focused,
+            isFocused && inputStyles.focused,
             hasError && styles.invalid,
             style,
           ]}
@@ -108,20 +110,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.section,
-    backgroundColor: colors.surface,
-    color: colors.heading,
-    fontFamily: fonts.regular,
-    fontSize: 16,
   },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
-  focused: {
-    borderColor: colors.brand,
-    outlineColor: colors.brand,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
   invalid: { borderColor: colors.errorText, outlineColor: colors.errorText },
 });

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 import { palette } from '../../core/palette';
 
 export const colors = palette;
@@ -32,13 +32,16 @@ export const shadows = {
   floating: { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' },
 } satisfies Record<string, ViewStyle>;
 
+// Without a fallback, a browser draws missing glyphs in a serif font.
+const FONT_FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
 /** Each weight is its own family, so set `fontFamily` and never `fontWeight`. */
 export const fonts = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semiBold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
-  extraBold: 'Inter-ExtraBold',
+  regular: `Inter-Regular${FONT_FALLBACK}`,
+  medium: `Inter-Medium${FONT_FALLBACK}`,
+  semiBold: `Inter-SemiBold${FONT_FALLBACK}`,
+  bold: `Inter-Bold${FONT_FALLBACK}`,
+  extraBold: `Inter-ExtraBold${FONT_FALLBACK}`,
 } as const;
 
 function createTextStyle(

@@ -1,0 +1,11 @@
+import { defineConfig, mergeConfig } from 'vite';
+import { createBaseConfig } from '../../vite.app.config.mts';
+
+/** The app's browser build, started from the dev entry. */
+export default defineConfig(environment =>
+  mergeConfig(createBaseConfig(environment), {
+    root: import.meta.dirname,
+    // Keeps a build with stand-ins out of the release directory.
+    build: { outDir: '../../.cache/devApp' },
+  }),
+);

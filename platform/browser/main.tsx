@@ -1,0 +1,5 @@
+import App from '../../App';
+import { createBrowserServices } from './browserServices';
+import { apiUrl, mountApp } from './mountApp';
+
+mountApp(<App services={createBrowserServices({ apiUrl })} />);

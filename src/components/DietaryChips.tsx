@@ -1,0 +1,24 @@
+import {
+  DIETARY_TAG_LABELS,
+  DIETARY_TAGS,
+  type DietaryTag,
+} from '../../core/dietary';
+import { toggleDietaryTag, useFilterStore } from '../store/filterStore';
+import Chip from './Chip';
+
+/** The dietary filter, shared by Home, Search and Menu. Place it in a ChipRow. */
+export default function DietaryChips({
+  tags = DIETARY_TAGS,
+}: {
+  tags?: readonly DietaryTag[];
+}) {
+  const selectedTags = useFilterStore(state => state.dietaryTags);
+  return tags.map(tag => (
+    <Chip
+      key={tag}
+      label={DIETARY_TAG_LABELS[tag]}
+      selected={selectedTags.includes(tag)}
+      onPress={() => toggleDietaryTag(tag)}
+    />
+  ));
+}

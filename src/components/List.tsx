@@ -1,0 +1,29 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { useFloatingBarInset } from '../context/FloatingBarInsetContext';
+import { spacing } from '../theme';
+
+// When enabled, filtering or sorting scrolls the list to follow its first visible row.
+const SCROLL_ANCHORING = { disabled: true };
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A FlashList whose last row clears the floating bars and the safe area. */
+export default function List<Item>(props: ListProps<Item>) {
+  const paddingBottom = useFloatingBarInset() + spacing.sm;
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      scrollEventThrottle={16}
+      contentContainerStyle={{ paddingBottom }}
+      {...props}
+    />
+  );
+}

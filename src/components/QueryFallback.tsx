@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { getErrorMessage, isOfflineError } from '../api/ApiError';
+import EmptyState from './EmptyState';
+import SkeletonList from './SkeletonList';
+
+interface QueryFallbackProps {
+  query: { error: unknown; refetch(): unknown };
+  /** Shown while loading. */
+  placeholder?: ReactNode;
+}
+
+/** Render it while a query has no data. It shows the loading, offline or error state. */
+export default function QueryFallback({
+  query,
+  placeholder = <SkeletonList />,
+}: QueryFallbackProps) {
+  if (!query.error) {
+    return placeholder;
+  }
+  const isOffline = isOfflineError(query.error);
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={isOffline ? 'No connection' : "That didn't load"}
+      message={getErrorMessage(query.error)}
+      action={{ label: 'Try again', onPress: () => query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import SessionExpiryRedirect from '../auth/SessionExpiryRedirect';
+import { useServices } from '../context/ServicesContext';
+import OrderNotifications from '../notification/OrderNotifications';
+import CheckoutRecovery from '../screens/checkout/CheckoutRecovery';
+import { useIsSheetOpen } from '../store/sheetStore';
+import { colors } from '../theme';
+import { createLinking } from './linking';
+import { navigationRef } from './navigationRef';
+import RootNavigator from './RootNavigator';
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }) =>
+    options?.title ? `${options.title} · Preboard` : 'Preboard',
+};
+
+/** The screens, hidden from screen readers while a sheet covers them. */
+function Screens() {
+  return (
+    <View
+      aria-hidden={useIsSheetOpen()}
+      collapsable={false}
+      style={styles.screens}
+    >
+      <RootNavigator />
+    </View>
+  );
+}
+
+export default function AppNavigation() {
+  const { appUrl, crashReporter } = useServices();
+  const linking = useMemo(() => createLinking(appUrl), [appUrl]);
+
+  function recordCurrentScreen() {
+    const route = navigationRef.getCurrentRoute();
+    if (route) {
+      crashReporter.recordScreen(route.name);
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={recordCurrentScreen}
+      onStateChange={recordCurrentScreen}
+    >
+      <BottomSheetModalProvider>
+        <Screens />
+      </BottomSheetModalProvider>
+      <CheckoutRecovery />
+      <OrderNotifications />
+      <SessionExpiryRedirect />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

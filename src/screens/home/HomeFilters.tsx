@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import DietaryChips from '../../components/DietaryChips';
+import { updateFilters, useFilterStore } from '../../store/filterStore';
+
+interface HomeFiltersProps {
+  terminals: string[];
+  hasFlight: boolean;
+}
+
+export default function HomeFilters({
+  terminals,
+  hasFlight,
+}: HomeFiltersProps) {
+  const filters = useFilterStore();
+  return (
+    <View>
+      {terminals.length > 1 && (
+        <ChipRow role="radiogroup" aria-label="Terminal">
+          {[null, ...terminals].map(terminal => (
+            <Chip
+              key={terminal}
+              role="radio"
+              label={terminal ?? 'All terminals'}
+              selected={filters.terminal === terminal}
+              onPress={() => updateFilters({ terminal })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <ChipRow>
+        {hasFlight && (
+          <Chip
+            label="Best for my flight"
+            icon="walk-outline"
+            selected={filters.sortByWalk}
+            onPress={() => updateFilters({ sortByWalk: !filters.sortByWalk })}
+          />
+        )}
+        <Chip
+          label="Open now"
+          icon="time-outline"
+          selected={filters.openNow}
+          onPress={() => updateFilters({ openNow: !filters.openNow })}
+        />
+        <DietaryChips />
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import type { MenuItem } from '../../../core/api/menus';
+import { ALLERGEN_LABELS, DIETARY_TAG_LABELS } from '../../../core/dietary';
+import { formatCents } from '../../../core/money';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import { spacing } from '../../theme';
+
+function describeAllergens(allergens: MenuItem['allergens']): string {
+  if (allergens === null) {
+    return 'Not stated. Ask the restaurant if you have an allergy.';
+  }
+  if (allergens.length === 0) {
+    return 'The restaurant lists none of the nine major allergens.';
+  }
+  const names = allergens.map(allergen =>
+    ALLERGEN_LABELS[allergen].toLowerCase(),
+  );
+  return `Contains ${names.join(', ')}.`;
+}
+
+export default function ItemFacts({ item }: { item: MenuItem }) {
+  return (
+    <View style={styles.facts}>
+      <View style={styles.priceRow}>
+        <AppText variant="subheading" style={styles.price}>
+          {formatCents(item.priceCents)}
+        </AppText>
+        {item.dietaryTags.map(tag => (
+          <Badge key={tag} label={DIETARY_TAG_LABELS[tag]} tone="success" />
+        ))}
+      </View>
+      {item.description !== '' && <AppText>{item.description}</AppText>}
+      <AppText color="secondary">
+        <AppText variant="label">Allergens: </AppText>
+        {describeAllergens(item.allergens)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.sm, marginTop: -spacing.sm, marginBottom: spacing.xs },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  price: { marginRight: spacing.xs },
+});

@@ -1,0 +1,141 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MenuItem } from '../../../core/api/menus';
+import type { OrderLine } from '../../../core/api/orders';
+import { MAX_ITEM_NOTE_LENGTH } from '../../../core/limits';
+import { isSelectionCountValid } from '../../../core/modifiers';
+import { formatCents } from '../../../core/money';
+import { buildOrderLine } from '../../../core/orderLines';
+import { calculateUnitCents } from '../../../core/pricing';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import QuantityStepper from '../../components/QuantityStepper';
+import RemoteImage from '../../components/RemoteImage';
+import SheetContent from '../../components/SheetContent';
+import SheetModal from '../../components/SheetModal';
+import SheetTextField from '../../components/SheetTextField';
+import { spacing } from '../../theme';
+import ItemFacts from './ItemFacts';
+import ModifierGroupField from './ModifierGroupField';
+import { countSelectedOptions, listAvailableOptions } from './optionSelection';
+
+interface ItemSheetProps {
+  item: MenuItem;
+  /** The cart line to edit. Omit it to add a new one. */
+  editedLine?: OrderLine;
+  /** Returns whether it saved the line. */
+  onSubmit(line: OrderLine): boolean | Promise<boolean>;
+  onClose(): void;
+}
+
+function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
+  const [selectedIds, setSelectedIds] = useState(editedLine?.optionIds ?? []);
+  const [quantity, setQuantity] = useState(editedLine?.quantity ?? 1);
+  const [note, setNote] = useState(editedLine?.note ?? '');
+  // The form stays on screen while the sheet closes, where a second tap would add the item twice.
+  const isSubmitted = useRef(false);
+
+  const groups = item.modifierGroups;
+  const options = listAvailableOptions(selectedIds, groups);
+  const optionIds = options.map(({ id }) => id);
+  const line = buildOrderLine(item, { optionIds, quantity, note: note.trim() });
+  const incompleteGroupNames = groups
+    .filter(
+      group =>
+        !isSelectionCountValid(group, countSelectedOptions(group, optionIds)),
+    )
+    .map(group => group.name);
+
+  async function submitLine() {
+    if (line.ok && !isSubmitted.current) {
+      isSubmitted.current = true;
+      isSubmitted.current = await onSubmit(line.value);
+    }
+  }
+
+  const footer = item.soldOut ? (
+    <Button disabled label="Sold out" />
+  ) : (
+    <>
+      {incompleteGroupNames.length > 0 && (
+        <AppText
+          role="status"
+          variant="caption"
+          color="warningText"
+          align="center"
+        >
+          {`Still to choose: ${incompleteGroupNames.join(', ')}`}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        <QuantityStepper
+          itemName={item.name}
+          quantity={quantity}
+          onChange={setQuantity}
+        />
+        <Button
+          label={editedLine ? 'Update item' : 'Add to cart'}
+          detail={formatCents(calculateUnitCents(item, options) * quantity)}
+          disabled={!line.ok}
+          onPress={submitLine}
+          style={styles.submitButton}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <SheetContent
+      title={item.name}
+      cover={
+        item.imageUrl !== null && (
+          <RemoteImage path={item.imageUrl} width={960} style={styles.cover} />
+        )
+      }
+      footer={footer}
+      onClose={onClose}
+    >
+      <ItemFacts item={item} />
+      {!item.soldOut && (
+        <>
+          {groups.map(group => (
+            <ModifierGroupField
+              key={group.id}
+              group={group}
+              optionIds={optionIds}
+              onChange={setSelectedIds}
+            />
+          ))}
+          <SheetTextField
+            multiline
+            label="Item note"
+            placeholder="Sauce on the side, no ice…"
+            maxLength={MAX_ITEM_NOTE_LENGTH}
+            value={note}
+            onChangeText={setNote}
+          />
+        </>
+      )}
+    </SheetContent>
+  );
+}
+
+/** Open while mounted. */
+export default function ItemSheet(props: ItemSheetProps) {
+  return (
+    <SheetModal onClose={props.onClose}>
+      <ItemForm {...props} />
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  submitButton: { flexGrow: 1 },
+});

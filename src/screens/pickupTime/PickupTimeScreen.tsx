@@ -1,0 +1,42 @@
+import QueryFallback from '../../components/QueryFallback';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useMenu } from '../../queries/catalog';
+import { setCartPickupAt, useCartStore } from '../../store/cartStore';
+import type { RootScreenProps } from '../../types/navigation';
+import PickupTimeForm from './PickupTimeForm';
+import RescheduleForm from './RescheduleForm';
+
+const TITLE = 'Pickup time';
+
+export default function PickupTimeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PickupTime'>) {
+  const { restaurantId, orderId } = route.params;
+  const menuQuery = useMenu(restaurantId);
+  const cartPickupAt = useCartStore(state => state.pickupAt);
+  const restaurant = menuQuery.data?.restaurant;
+
+  if (!restaurant) {
+    return (
+      <Screen header={<ScreenHeader title={TITLE} />}>
+        <QueryFallback query={menuQuery} />
+      </Screen>
+    );
+  }
+  if (orderId) {
+    return <RescheduleForm restaurant={restaurant} orderId={orderId} />;
+  }
+  return (
+    <PickupTimeForm
+      title={TITLE}
+      restaurant={restaurant}
+      initialPickupAt={cartPickupAt}
+      onConfirm={pickupAt => {
+        setCartPickupAt(pickupAt);
+        navigation.goBack();
+      }}
+    />
+  );
+}

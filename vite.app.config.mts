@@ -1,0 +1,110 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import path from 'node:path';
+import {
+  defineConfig,
+  mergeConfig,
+  type ConfigEnv,
+  type Plugin,
+  type Rolldown,
+  type UserConfig,
+} from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { APP_BASE_PATH } from './core/links';
+import { palette } from './core/palette';
+
+// React Native libraries ship their browser code in `.web` files.
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+/** Reanimated's hooks need the worklets Babel plugin. Babel is slow, so it runs only on files that call them. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { code: /from ['"]react-native-reanimated['"]/ },
+      async handler(code, id) {
+        const result = await transformAsync(code, {
+          filename: id,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+        });
+        return { code: result?.code ?? code, map: result?.map };
+      },
+    },
+  };
+}
+
+/** Builds the app for react-native-web. The dev entry's config extends it too. */
+export function createBaseConfig({ command }: ConfigEnv): UserConfig {
+  const define = {
+    __DEV__: String(command === 'serve'),
+    global: 'globalThis',
+    'process.env.EXPO_OS': JSON.stringify('web'),
+  };
+  // Some React Native libraries publish JSX in `.js` files.
+  const moduleTypes: Rolldown.ModuleTypes = { '.js': 'jsx' };
+
+  return {
+    root: path.join(import.meta.dirname, 'platform/browser'),
+    base: `${APP_BASE_PATH}/`,
+    publicDir: path.join(import.meta.dirname, 'platform/browser/public'),
+    plugins: [react(), createWorkletsPlugin()],
+    define,
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        plugins: [createWorkletsPlugin()],
+      },
+    },
+    build: {
+      outDir: path.join(import.meta.dirname, 'dist/app'),
+      emptyOutDir: true,
+      rolldownOptions: { moduleTypes },
+    },
+  };
+}
+
+export default defineConfig(environment =>
+  mergeConfig(createBaseConfig(environment), {
+    plugins: [
+      VitePWA({
+        strategies: 'injectManifest',
+        srcDir: '.',
+        filename: 'serviceWorker.ts',
+        injectRegister: 'script-defer',
+        injectManifest: { globPatterns: ['**/*.{js,css,html,woff2,ttf,svg}'] },
+        manifest: {
+          name: 'Preboard',
+          short_name: 'Preboard',
+          theme_color: palette.brandFill,
+          background_color: palette.surface,
+          icons: [192, 512].map(size => ({
+            src: `icon-${size}.png`,
+            sizes: `${size}x${size}`,
+            type: 'image/png',
+          })),
+        },
+      }),
+    ],
+  }),
+);
