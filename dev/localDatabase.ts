@@ -1,71 +1,85 @@
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
+
+const INVALID_CATALOG_NAME = '3D000';
+
+function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${name}`;
+  return url.href;
+}
 
 /** The URL of `databaseName` on DATABASE_URL's server, or else on the local one. */
 export function buildDatabaseUrl(databaseName: string): string {
   const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  const url = new URL(
-    process.env.DATABASE_URL ?? `postgres://${user}@127.0.0.1:5432`,
+  return replaceDatabaseName(
+    process.env.DATABASE_URL || `postgres://${user}@127.0.0.1:5432`,
+    databaseName,
   );
-  url.pathname = `/${databaseName}`;
-  return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+function getQuotedName(databaseUrl: string): string {
+  return escapeIdentifier(
+    decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+  );
 }
 
-async function runMaintenanceQuery(
-  databaseUrl: string,
-  text: string,
-  values: string[] = [],
-) {
-  const url = new URL(databaseUrl);
-  url.pathname = '/postgres';
+async function runQuery(databaseUrl: string, text: string): Promise<void> {
   const client = new Client({
-    connectionString: url.href,
+    connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
   });
   try {
     await client.connect();
-    return await client.query(text, values);
-  } catch (error) {
-    throw new Error(
-      `Cannot use PostgreSQL at ${url.host} as "${url.username}": ${String(
-        error,
-      )}\n` +
-        'Start PostgreSQL, or set DATABASE_URL to a server and a role that may create databases, ' +
-        'such as postgres://user:password@127.0.0.1:5432/preboard_dev',
-    );
+    await client.query(text);
   } finally {
     await client.end();
   }
 }
 
-export async function createDatabaseIfMissing(
-  databaseUrl: string,
-): Promise<void> {
-  const name = getDatabaseName(databaseUrl);
-  const { rowCount } = await runMaintenanceQuery(
-    databaseUrl,
-    'SELECT FROM pg_database WHERE datname = $1',
-    [name],
+function createSetupError(databaseUrl: string, error: NodeJS.ErrnoException) {
+  const { host, username } = new URL(databaseUrl);
+  const reason = error.message || error.code;
+  return new Error(
+    `Cannot use PostgreSQL at ${host} as "${username}": ${reason}\n` +
+      'Start PostgreSQL, or set DATABASE_URL to a server and a role that may create databases, ' +
+      'such as postgres://user:password@127.0.0.1:5432/preboard_dev',
   );
-  if (rowCount === 0) {
-    await runMaintenanceQuery(
-      databaseUrl,
-      `CREATE DATABASE ${escapeIdentifier(
-        name,
-      )} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
-  }
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
+function runMaintenanceQuery(databaseUrl: string, text: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  return runQuery(maintenanceUrl, text).catch(error => {
+    throw createSetupError(databaseUrl, error);
+  });
+}
+
+/** `templateUrl` must be on the same server and have no open connections. */
+export function cloneDatabase(
+  templateUrl: string,
+  databaseUrl: string,
+): Promise<void> {
+  const name = getQuotedName(databaseUrl);
+  const templateName = getQuotedName(templateUrl);
+  return runMaintenanceQuery(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(
-      getDatabaseName(databaseUrl),
-    )} WITH (FORCE)`,
+    `CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`,
+  );
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  return runQuery(databaseUrl, 'SELECT 1').catch(error => {
+    if (error instanceof DatabaseError && error.code === INVALID_CATALOG_NAME) {
+      const templateUrl = replaceDatabaseName(databaseUrl, 'template0');
+      return cloneDatabase(templateUrl, databaseUrl);
+    }
+    throw createSetupError(databaseUrl, error);
+  });
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return runMaintenanceQuery(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)} WITH (FORCE)`,
   );
 }
