@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createDevSettings } from '../../dev/devSettings';
 import {
   buildDatabaseUrl,
   createDatabaseIfMissing,
@@ -14,41 +15,41 @@ import { createApiClient } from './apiClient';
 /** A Monday, noon at JFK. */
 export const DEFAULT_TEST_TIME = '2027-01-11T17:00:00Z';
 
+export function buildTestDatabaseUrl() {
+  return buildDatabaseUrl(`preboard_test_${randomBytes(6).toString('hex')}`);
+}
+
 export async function createTestDatabase() {
-  const databaseUrl = buildDatabaseUrl(
-    `preboard_test_${randomBytes(6).toString('hex')}`,
-  );
+  const databaseUrl = buildTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }
 
-/** The real server on a free port, with an empty database of its own, an SMTP inbox and the payment stand-in. */
+/**
+ * The real server on a free port, with an SMTP inbox and the payment stand-in.
+ * It has an empty database of its own unless `overrides.settings` names one.
+ */
 export async function startTestServer(overrides: any = {}) {
-  const databaseUrl = await createTestDatabase();
+  const sharedDatabaseUrl = overrides.settings?.databaseUrl;
+  const databaseUrl = sharedDatabaseUrl ?? (await createTestDatabase());
   const inbox = await startSmtpInbox();
   const clock = createAdjustableClock(Date.parse(DEFAULT_TEST_TIME));
   const paymentProcessor = overrides.paymentProcessor ?? createPaymentStandIn();
-  const settings = {
+  const settings = createDevSettings({
     databaseUrl,
-    host: '127.0.0.1',
-    port: 0,
-    publicUrl: 'http://localhost',
-    appUrl: 'http://localhost/app',
-    consoleUrl: 'http://localhost/console',
     smtpUrl: inbox.url,
-    mailFrom: 'Preboard <orders@preboard.test>',
-    logLevel: process.env.LOG_LEVEL ?? 'error',
     ...overrides.settings,
-  };
+  });
   const server = await startServer({
     settings,
     clock,
     paymentProcessor,
-    logger: createLogger(settings.logLevel),
+    logger: overrides.logger ?? createLogger(settings.logLevel),
   });
 
   return {
     url: server.url,
+    databaseUrl,
     context: server.context,
     db: server.context.db,
     guest: createApiClient(server.url),
@@ -60,7 +61,9 @@ export async function startTestServer(overrides: any = {}) {
     async stop() {
       await server.stop();
       await inbox.stop();
-      await dropDatabase(databaseUrl);
+      if (!sharedDatabaseUrl) {
+        await dropDatabase(databaseUrl);
+      }
     },
   };
 }
