@@ -39,15 +39,10 @@ export const paymentOptionsSchema = z.object({
 });
 export type PaymentOptions = z.infer<typeof paymentOptionsSchema>;
 
-const paymentClientSchema = z.enum(['phone', 'browser']);
-export type PaymentClient = z.infer<typeof paymentClientSchema>;
-
 export const createPaymentSessionRequestSchema = z.object({
   type: paymentTypeSchema,
   amountCents: centsSchema.min(1, 'A free order needs no payment.'),
   saveMethod: z.boolean(),
-  /** Decides how the payment page returns to the app. */
-  client: paymentClientSchema,
 });
 export type CreatePaymentSessionRequest = z.infer<
   typeof createPaymentSessionRequestSchema

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { paymentTypeSchema } from '../../core/api/payments';
-import { PAYMENT_TYPE_LABELS } from '../../core/paymentTypes';
+import { PAYMENT_TYPE_LABELS } from '../../core/paymentSummary';
 import {
   INVALID_TOKEN_REFUSAL,
   INVALID_WEBHOOK_REFUSAL,

@@ -20,8 +20,10 @@ CREATE TABLE payment_sessions (
   type text NOT NULL,
   amount_cents integer NOT NULL,
   save_method boolean NOT NULL,
-  client text NOT NULL,
   processor_reference text NOT NULL,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX payment_sessions_user ON payment_sessions (user_id);
+
+-- A refund or chargeback webhook names only the capture.
+CREATE INDEX payments_capture ON payments (capture_id) WHERE capture_id IS NOT NULL;

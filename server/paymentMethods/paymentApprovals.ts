@@ -9,6 +9,12 @@ export const INVALID_TOKEN_REFUSAL = {
     'That payment is no longer valid, and you were not charged. Please pay again.',
 } as const;
 
+export const UNAVAILABLE_TYPE_REFUSAL = {
+  outcome: 'refused',
+  code: 'payment_unavailable',
+  message: 'That payment method is not available right now. Choose another.',
+} as const;
+
 export const INVALID_WEBHOOK_REFUSAL = {
   outcome: 'refused',
   code: 'webhook_invalid',
@@ -29,6 +35,7 @@ export interface ApprovalOptions {
 
 export type ProcessorEvent =
   | { type: 'payment_changed'; processorReference: string }
+  | { type: 'capture_returned'; captureId: string }
   | { type: 'method_saved'; processorReference: string; vaultToken: string }
   | { type: 'method_removed'; vaultToken: string }
   | { type: 'ignored' };

@@ -1,10 +1,10 @@
-import * as z from 'zod';
 import { idParamsSchema } from '../../core/api/common';
 import { paymentOptionsSchema } from '../../core/api/payments';
 import { requireUser } from '../auth/accessControl';
 import type { ServerContext } from '../context';
 import type { HttpApp } from '../http/httpApp';
 import { createNotFoundError } from '../http/httpError';
+import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { listPaymentMethods, removeVaultToken } from './savedMethods';
 
 export function registerSavedMethodRoutes(
@@ -35,7 +35,7 @@ export function registerSavedMethodRoutes(
       schema: {
         summary: 'Remove a saved payment method, at the processor too',
         params: idParamsSchema,
-        response: { 204: z.undefined() },
+        response: NO_CONTENT_RESPONSE,
       },
     },
     async (request, reply) => {

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { PaymentClient, PaymentType } from '../../core/api/payments';
+import type { PaymentType } from '../../core/api/payments';
 
 export interface PaymentMethodTables {
   paymentMethods: {
@@ -20,7 +20,6 @@ export interface PaymentMethodTables {
     type: PaymentType;
     amountCents: number;
     saveMethod: boolean;
-    client: PaymentClient;
     processorReference: string;
     expiresAt: Date;
   };

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { PaymentType } from '../../core/api/payments';
 import { formatDecimalAmount } from '../../core/money';
-import type {
-  ApprovalOptions,
-  PaymentRequest,
+import {
+  UNAVAILABLE_TYPE_REFUSAL,
+  type ApprovalOptions,
+  type PaymentRequest,
 } from '../paymentMethods/paymentApprovals';
 import type { ProcessorResult } from '../payments/processor';
 import type { PayPalClient } from './paypalClient';
@@ -89,12 +90,7 @@ export async function createPayment(
     return response;
   }
   if (response.outcome === 'refused') {
-    return {
-      outcome: 'refused',
-      code: 'payment_unavailable',
-      message:
-        'That payment method is not available right now. Choose another.',
-    };
+    return UNAVAILABLE_TYPE_REFUSAL;
   }
   return { outcome: 'done', value: { processorReference: response.body.id } };
 }

@@ -1,6 +1,6 @@
 import { paymentTypeSchema } from '../../core/api/payments';
 import { formatDecimalAmount } from '../../core/money';
-import { PAYMENT_TYPE_LABELS } from '../../core/paymentTypes';
+import { PAYMENT_TYPE_LABELS } from '../../core/paymentSummary';
 import {
   INVALID_TOKEN_REFUSAL,
   type PaymentRequest,

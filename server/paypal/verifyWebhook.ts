@@ -7,6 +7,11 @@ import {
 import type { ProcessorResult } from '../payments/processor';
 import type { PayPalClient } from './paypalClient';
 
+const CAPTURE_RETURNED_EVENT_TYPES = [
+  'PAYMENT.CAPTURE.REFUNDED',
+  'PAYMENT.CAPTURE.REVERSED',
+];
+
 const signatureHeadersSchema = z.object({
   'paypal-auth-algo': z.string(),
   'paypal-cert-url': z.string(),
@@ -21,6 +26,7 @@ const webhookEventSchema = z.object({
   resource: z
     .object({
       id: z.string(),
+      links: z.array(z.object({ rel: z.string(), href: z.string() })),
       metadata: orderLinkSchema,
       supplementary_data: z.object({ related_ids: orderLinkSchema.optional() }),
     })
@@ -44,7 +50,14 @@ function convertEvent({
   const processorReference =
     resource.metadata?.order_id ??
     resource.supplementary_data?.related_ids?.order_id;
+  // A refund names its capture only in its "up" link.
+  const captureId = resource.links
+    ?.find(link => link.rel === 'up')
+    ?.href.match(/\/captures\/(\w+)$/)?.[1];
 
+  if (CAPTURE_RETURNED_EVENT_TYPES.includes(eventType) && captureId) {
+    return { type: 'capture_returned', captureId };
+  }
   if (eventType === 'VAULT.PAYMENT-TOKEN.DELETED' && vaultToken) {
     return { type: 'method_removed', vaultToken };
   }

@@ -12,7 +12,6 @@ const ERROR_NAMES = {
 
 /** How the payer's bank answers for one order. Everything succeeds by default. */
 export interface PayerBehavior {
-  type?: 'card' | 'paypal' | 'apple_pay' | 'google_pay';
   authenticationResult?: object;
   /** Authorizing answers 422 with this issue. */
   declineIssue?: string;
@@ -223,8 +222,8 @@ export function createMockAccount() {
   /** Does what the payer does in PayPal's JavaScript SDK. */
   function approveOrder(orderId: string, behavior: PayerBehavior = {}) {
     const order = orders.get(orderId);
-    const [requestedType = 'card'] = Object.keys(order.requestedSource ?? {});
-    const type = behavior.type ?? requestedType;
+    // Only Apple Pay orders are created without a source and then approved.
+    const [type = 'apple_pay'] = Object.keys(order.requestedSource ?? {});
     const card = {
       brand: 'VISA',
       last_digits: '1111',
@@ -249,6 +248,7 @@ export function createMockAccount() {
       const amount = { currency_code: 'USD', value };
       const { body }: any = operations.createOrder(null, {
         intent: 'AUTHORIZE',
+        payment_source: { card: {} },
         purchase_units: [{ custom_id: userId, amount, ...unitOverrides }],
       });
       approveOrder(body.id, behavior);
