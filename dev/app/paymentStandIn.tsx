@@ -1,14 +1,14 @@
 import { Modal, ScrollView, StyleSheet, View, Platform } from 'react-native';
 import { create } from 'zustand';
-import type { PaymentApproval } from '../../core/api/payments';
+import type {
+  CreatePaymentSessionRequest,
+  PaymentApproval,
+} from '../../core/api/payments';
 import { formatCents } from '../../core/money';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import Card from '../../src/components/Card';
-import type {
-  ApprovalRequest,
-  PaymentService,
-} from '../../src/services/payments';
+import type { PaymentService } from '../../src/services/payments';
 import { colors, spacing } from '../../src/theme';
 
 const TEST_CHOICES = [
@@ -17,7 +17,7 @@ const TEST_CHOICES = [
   { token: 'test-timeout', label: 'Time out', variant: 'outline' },
 ] as const;
 
-interface PendingApproval extends ApprovalRequest {
+interface PendingApproval extends CreatePaymentSessionRequest {
   resolve(approval: PaymentApproval): void;
 }
 

@@ -39,10 +39,7 @@ export function createPaymentService(api: PreboardApi): PaymentService {
       }
       signal.addEventListener('abort', () => paymentWindow.close());
       try {
-        const session = await api.payments.createPaymentSession({
-          ...request,
-          client: 'browser',
-        });
+        const session = await api.payments.createPaymentSession(request);
         if (paymentWindow.closed) {
           return { state: 'not_approved' };
         }

@@ -37,10 +37,7 @@ export function createPaymentService(api: PreboardApi): PaymentService {
     supportedTypes: [isIos ? 'apple_pay' : 'google_pay', 'card', 'paypal'],
 
     async requestApproval(request, signal) {
-      const session = await api.payments.createPaymentSession({
-        ...request,
-        client: 'phone',
-      });
+      const session = await api.payments.createPaymentSession(request);
       if (signal.aborted) {
         return { state: 'not_approved' };
       }

@@ -5,29 +5,23 @@ import type {
   PaymentOptions,
   PaymentSession,
 } from '../../core/api/payments';
+import { getBody } from './httpClient';
 
-export interface PaymentsApi {
-  getPaymentOptions(): Promise<PaymentOptions>;
-  removePaymentMethod(methodId: string): Promise<void>;
-  createPaymentSession(
-    request: CreatePaymentSessionRequest,
-  ): Promise<PaymentSession>;
-  getPaymentApproval(sessionId: string): Promise<PaymentApproval>;
-}
-
-export function createPaymentsApi(client: AxiosInstance): PaymentsApi {
+export function createPaymentsApi(client: AxiosInstance) {
   return {
-    async getPaymentOptions() {
-      return (await client.get('/payment-methods')).data;
-    },
-    async removePaymentMethod(methodId) {
+    getPaymentOptions: () =>
+      client.get<PaymentOptions>('/payment-methods').then(getBody),
+
+    async removePaymentMethod(methodId: string) {
       await client.delete(`/payment-methods/${methodId}`);
     },
-    async createPaymentSession(request) {
-      return (await client.post('/payment-sessions', request)).data;
-    },
-    async getPaymentApproval(sessionId) {
-      return (await client.get(`/payment-sessions/${sessionId}/approval`)).data;
-    },
+
+    createPaymentSession: (request: CreatePaymentSessionRequest) =>
+      client.post<PaymentSession>('/payment-sessions', request).then(getBody),
+
+    getPaymentApproval: (sessionId: string) =>
+      client
+        .get<PaymentApproval>(`/payment-sessions/${sessionId}/approval`)
+        .then(getBody),
   };
 }

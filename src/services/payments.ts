@@ -4,8 +4,6 @@ import type {
   PaymentType,
 } from '../../core/api/payments';
 
-export type ApprovalRequest = Omit<CreatePaymentSessionRequest, 'client'>;
-
 export interface PaymentService {
   /** The payment types that can work on this device. */
   supportedTypes: PaymentType[];
@@ -15,7 +13,7 @@ export interface PaymentService {
    * `signal` closes the payment page. Rejects when the API call fails.
    */
   requestApproval(
-    request: ApprovalRequest,
+    request: CreatePaymentSessionRequest,
     signal: AbortSignal,
   ): Promise<PaymentApproval>;
 }
