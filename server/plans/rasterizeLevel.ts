@@ -1,0 +1,10 @@
+import sharp from 'sharp';
+import type { Plan } from '../../core/plans/plan';
+import { renderOverlayDocument } from '../../core/plans/renderLevel';
+
+/** A level's overlay as a PNG. It holds no text, so the machine's fonts do not affect it. */
+export function rasterizeLevel(plan: Plan, level: number): Promise<Buffer> {
+  return sharp(Buffer.from(renderOverlayDocument(plan, level)))
+    .png({ palette: true, effort: 1, dither: 0, compressionLevel: 9 })
+    .toBuffer();
+}

@@ -1,0 +1,50 @@
+import {
+  calculateFocusBox,
+  calculateTerminalBox,
+  type MapFocus,
+} from '../../../core/plans/camera';
+import type { MapPin } from '../../../core/plans/mapScene';
+import type {
+  Box,
+  Plan,
+  PlanPoint,
+  PlanPosition,
+} from '../../../core/plans/plan';
+import type { Route } from '../../../core/wayfinding/route';
+
+/** Keeps a focus clear of the level caption and the level switcher. */
+const CONTROL_INSETS = { top: 24, right: 24 };
+
+export interface MapView {
+  level: number;
+  focus: MapFocus;
+}
+
+function createView(level: number, box: Box): MapView {
+  return { level, focus: { box, insets: CONTROL_INSETS } };
+}
+
+export function createPointsView(level: number, points: PlanPoint[]): MapView {
+  return createView(level, calculateFocusBox(points));
+}
+
+/** Opens on the gates' level, unless every pin is on another. */
+export function createTerminalView(
+  plan: Plan,
+  terminal: string | null,
+  pins: MapPin[],
+): MapView {
+  const pin = pins.find(({ level }) => level === plan.defaultLevel) ?? pins[0];
+  return createView(
+    pin?.level ?? plan.defaultLevel,
+    calculateTerminalBox(plan, terminal),
+  );
+}
+
+export function createCounterView(
+  counter: PlanPosition,
+  route?: Route | null,
+): MapView {
+  const routePoints = route?.legs.flatMap(leg => leg.points) ?? [];
+  return createPointsView(counter.level, [counter.point, ...routePoints]);
+}
