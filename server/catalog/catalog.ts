@@ -7,7 +7,7 @@ import { createNotFoundError } from '../http/httpError';
 import { getAirport, listAirports } from './airports';
 import { createAirportVersionTracker } from './airportVersions';
 import { CATALOG_CHANGED_CHANNEL } from './catalogEvents';
-import { findItemsWithRestaurantVersion, listMenuItems } from './menuItems';
+import { findItemsWithRestaurantVersion, getMenu } from './menuItems';
 import {
   getRestaurant,
   listAirportRestaurants,
@@ -60,13 +60,8 @@ function createCatalogCaches(db: Database) {
       calculateSize: list => list.entriesById.size,
     }),
     menus: createVersionedCache({
-      async loadValue(restaurantId) {
-        const [restaurant, items] = await Promise.all([
-          getRestaurant(db, restaurantId),
-          listMenuItems(db, restaurantId),
-        ]);
-        return serializeJson({ restaurant, items });
-      },
+      loadValue: async restaurantId =>
+        serializeJson(await getMenu(db, restaurantId)),
       maxSize: MAX_CACHED_MENU_BYTES,
       calculateSize: body => body.gzipBytes.length,
     }),

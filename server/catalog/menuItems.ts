@@ -1,7 +1,8 @@
-import type { MenuItem } from '../../core/api/menus';
+import type { Menu, MenuItem } from '../../core/api/menus';
 import { buildImageUrl, getImageId } from '../../core/imageUrls';
 import type { Database } from '../database/database';
 import { createNotFoundError } from '../http/httpError';
+import { getRestaurant } from './restaurants';
 
 /** The columns of an item other than its modifier groups. */
 export const DISH_COLUMNS = [
@@ -44,6 +45,16 @@ export async function listMenuItems(
     .orderBy('id')
     .execute();
   return rows.map(mapItemRow);
+}
+
+export async function getMenu(
+  db: Database,
+  restaurantId: string,
+): Promise<Menu> {
+  return {
+    restaurant: await getRestaurant(db, restaurantId),
+    items: await listMenuItems(db, restaurantId),
+  };
 }
 
 export async function getMenuItem(

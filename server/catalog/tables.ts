@@ -59,7 +59,7 @@ export interface CatalogTables {
     id: Generated<string>;
     uploaderRestaurantId: string | null;
     usedAsCover: Generated<boolean>;
-    createdAt: Generated<Date>;
+    lastUsedAt: Generated<Date>;
   };
   imageVariants: {
     imageId: string;

@@ -57,7 +57,7 @@ CREATE TABLE images (
   uploader_restaurant_id uuid REFERENCES restaurants,
   -- Past orders show the cover they were placed under, so a former cover is never deleted.
   used_as_cover boolean NOT NULL DEFAULT false,
-  created_at timestamptz NOT NULL DEFAULT now()
+  last_used_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX images_uploader ON images (uploader_restaurant_id);
 ALTER TABLE restaurants ADD FOREIGN KEY (image_id) REFERENCES images;
