@@ -1,0 +1,103 @@
+import type { Airport } from '../../core/api/airports';
+import { buildSampleId } from './sampleIds';
+
+function buildTerminalNames(prefix: string, labels: string): string[] {
+  return labels.split(' ').map(label => `${prefix} ${label}`);
+}
+
+export const sampleAirports: Airport[] = [
+  {
+    code: 'JFK',
+    name: 'John F. Kennedy International Airport',
+    city: 'New York',
+    lat: 40.6413,
+    lng: -73.7781,
+    timezone: 'America/New_York',
+    indoorMapAvailable: true,
+    terminals: buildTerminalNames('Terminal', '1 4 5 8'),
+  },
+  {
+    code: 'LAX',
+    name: 'Los Angeles International Airport',
+    city: 'Los Angeles',
+    lat: 33.9425,
+    lng: -118.4081,
+    timezone: 'America/Los_Angeles',
+    indoorMapAvailable: true,
+    terminals: buildTerminalNames('Terminal', '1 2 3 B 4 5 6 7 8'),
+  },
+  {
+    code: 'ORD',
+    name: "O'Hare International Airport",
+    city: 'Chicago',
+    lat: 41.9786,
+    lng: -87.9048,
+    timezone: 'America/Chicago',
+    indoorMapAvailable: true,
+    terminals: buildTerminalNames('Terminal', '1 2 3 5'),
+  },
+  {
+    code: 'ATL',
+    name: 'Hartsfield-Jackson Atlanta International Airport',
+    city: 'Atlanta',
+    lat: 33.6367,
+    lng: -84.4281,
+    timezone: 'America/New_York',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Concourse', 'T A B C D E F'),
+  },
+  {
+    code: 'DFW',
+    name: 'Dallas Fort Worth International Airport',
+    city: 'Dallas-Fort Worth',
+    lat: 32.8968,
+    lng: -97.038,
+    timezone: 'America/Chicago',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Terminal', 'A B C D E'),
+  },
+  {
+    code: 'DEN',
+    name: 'Denver International Airport',
+    city: 'Denver',
+    lat: 39.8617,
+    lng: -104.6731,
+    timezone: 'America/Denver',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Concourse', 'A B C'),
+  },
+  {
+    code: 'SEA',
+    name: 'Seattle-Tacoma International Airport',
+    city: 'Seattle',
+    lat: 47.449,
+    lng: -122.3093,
+    timezone: 'America/Los_Angeles',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Concourse', 'A B C D N S'),
+  },
+  {
+    code: 'BOS',
+    name: 'Logan International Airport',
+    city: 'Boston',
+    lat: 42.3643,
+    lng: -71.0052,
+    timezone: 'America/New_York',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Terminal', 'A B C E'),
+  },
+  {
+    code: 'PHX',
+    name: 'Phoenix Sky Harbor International Airport',
+    city: 'Phoenix',
+    lat: 33.4343,
+    lng: -112.0116,
+    timezone: 'America/Phoenix',
+    indoorMapAvailable: false,
+    terminals: buildTerminalNames('Terminal', '3 4'),
+  },
+].map((airport, index) => ({
+  ...airport,
+  id: buildSampleId('airport', [index]),
+  planVersion: null,
+}));
