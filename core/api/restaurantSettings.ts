@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { TAX_RATE_SCALE } from '../pricing';
 import { createRequiredTextSchema, createTextSchema } from './common';
+import {
+  createIntegerSchema,
+  hasAnyField,
+  NO_CHANGES_MESSAGE,
+} from './fieldRules';
 import { imageUrlSchema } from './images';
 import { openingPeriodSchema, pickupZoneSchema } from './restaurants';
 
@@ -9,13 +14,8 @@ const MAX_PERIODS = 7 * MAX_PERIODS_PER_DAY;
 const MAX_CLOSED_DATES = 366;
 const TAX_RANGE_MESSAGE = 'The tax rate must be from 0% to 50%.';
 
-export function createIntegerSchema(label: string, min: number, max: number) {
-  const message = `${label} must be a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
-}
-
 /** The rules of every restaurant field that staff can edit. */
-export const restaurantFieldsSchema = z.strictObject({
+export const restaurantFieldsSchema = z.object({
   name: createRequiredTextSchema('The name', 80),
   cuisine: createRequiredTextSchema('The cuisine', 60),
   imageUrl: imageUrlSchema.nullable(),
@@ -55,6 +55,7 @@ export const restaurantFieldsSchema = z.strictObject({
 /** Setting `lat` and `lng` places the pin. */
 export const restaurantChangesSchema = restaurantFieldsSchema
   .partial()
+  .refine(hasAnyField, NO_CHANGES_MESSAGE)
   .refine(
     changes => (changes.lat === undefined) === (changes.lng === undefined),
     'Give the latitude and the longitude together.',

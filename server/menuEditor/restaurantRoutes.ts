@@ -1,0 +1,92 @@
+import * as z from 'zod';
+import { idParamsSchema } from '../../core/api/common';
+import {
+  categoryChangesSchema,
+  categoryNameSchema,
+} from '../../core/api/menuEditor';
+import { menuSchema } from '../../core/api/menus';
+import { restaurantSchema } from '../../core/api/restaurants';
+import { restaurantChangesSchema } from '../../core/api/restaurantSettings';
+import { getMenu } from '../catalog/menuItems';
+import type { Database } from '../database/database';
+import type { HttpApp } from '../http/httpApp';
+import { NO_CONTENT_RESPONSE } from '../http/responses';
+import { deleteCategory, updateCategory } from './editCategories';
+import { assertFieldsAllowed, runRestaurantEdit } from './restaurantEdit';
+import { updateRestaurant } from './updateRestaurant';
+
+const categoryQuerySchema = z.object({ name: categoryNameSchema });
+
+export function registerRestaurantRoutes(app: HttpApp, db: Database): void {
+  app.patch(
+    '/partner/restaurants/:id',
+    {
+      config: { access: 'crew' },
+      schema: {
+        summary:
+          'Change a restaurant; crew may change only acceptingOrders and extraPrepMinutes',
+        params: idParamsSchema,
+        body: restaurantChangesSchema,
+        response: { 200: restaurantSchema },
+      },
+    },
+    async request => {
+      assertFieldsAllowed(request, request.body);
+      return runRestaurantEdit(db, request, request.params.id, edit =>
+        updateRestaurant(edit, request.body),
+      );
+    },
+  );
+
+  app.get(
+    '/partner/restaurants/:id/menu',
+    {
+      config: { access: 'crew' },
+      schema: {
+        summary: 'Get the menu for editing, bypassing the cache',
+        params: idParamsSchema,
+        response: { 200: menuSchema },
+      },
+    },
+    request => getMenu(db, request.params.id),
+  );
+
+  app.patch(
+    '/partner/restaurants/:id/categories',
+    {
+      config: { access: 'manager' },
+      schema: {
+        summary: 'Rename or move a category',
+        params: idParamsSchema,
+        querystring: categoryQuerySchema,
+        body: categoryChangesSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      await runRestaurantEdit(db, request, request.params.id, edit =>
+        updateCategory(edit, request.query.name, request.body),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/partner/restaurants/:id/categories',
+    {
+      config: { access: 'manager' },
+      schema: {
+        summary: 'Delete a category and its items',
+        params: idParamsSchema,
+        querystring: categoryQuerySchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      await runRestaurantEdit(db, request, request.params.id, edit =>
+        deleteCategory(edit, request.query.name),
+      );
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,85 @@
+import { formatPercentage } from '../../core/amountText';
+import type { OpeningPeriod, Restaurant } from '../../core/api/restaurants';
+import type { RestaurantChanges } from '../../core/api/restaurantSettings';
+import { PICKUP_ZONE_LABELS } from '../../core/pickupZone';
+import { WEEKDAY_NAMES } from '../../core/weekdays';
+import { type AuditedFields, describeChanges } from '../audit/describeChanges';
+import { getAirport } from '../catalog/airports';
+import { buildRestaurantRow, getRestaurant } from '../catalog/restaurants';
+import { HttpError } from '../http/httpError';
+import { retainImage } from '../images/imageStore';
+import { AUDITED_PHOTO } from './describeItemChanges';
+import type { RestaurantEdit } from './restaurantEdit';
+
+function formatHours(hours: OpeningPeriod[]): string {
+  const periods = hours.map(
+    ({ day, open, close }) =>
+      `${WEEKDAY_NAMES[day]?.slice(0, 3)} ${open}–${close}`,
+  );
+  return periods.join(', ') || 'none';
+}
+
+const AUDITED_FIELDS: AuditedFields<Restaurant> = {
+  name: { label: 'name' },
+  cuisine: { label: 'cuisine' },
+  imageUrl: AUDITED_PHOTO,
+  terminal: { label: 'terminal' },
+  gateNear: { label: 'nearest gate' },
+  floor: { label: 'floor' },
+  lat: { label: 'pin latitude', format: lat => lat.toFixed(6) },
+  lng: { label: 'pin longitude', format: lng => lng.toFixed(6) },
+  hours: { label: 'hours', format: formatHours },
+  closedDates: { label: 'closed dates' },
+  prepMinutes: { label: 'prep minutes' },
+  extraPrepMinutes: { label: 'extra prep minutes' },
+  slotOrderLimit: { label: 'orders per 15 minutes' },
+  pickupPoint: { label: 'pickup point' },
+  pickupZone: {
+    label: 'pickup zone',
+    format: zone => PICKUP_ZONE_LABELS[zone],
+  },
+  acceptingOrders: { label: 'taking orders' },
+  taxRate: { label: 'tax rate', format: rate => `${formatPercentage(rate)}%` },
+};
+
+export async function updateRestaurant(
+  edit: RestaurantEdit,
+  changes: RestaurantChanges,
+): Promise<Restaurant> {
+  const { transaction, restaurantId } = edit;
+  const before = await getRestaurant(transaction, restaurantId);
+  const after: Restaurant = {
+    ...before,
+    ...changes,
+    closedDates: [...new Set(changes.closedDates ?? before.closedDates)].sort(),
+    pinPlaced: before.pinPlaced || changes.lat !== undefined,
+  };
+
+  if (after.terminal !== before.terminal) {
+    const { terminals } = await getAirport(transaction, before.airportId);
+    if (!terminals.includes(after.terminal)) {
+      throw new HttpError(
+        422,
+        'unknown_terminal',
+        `Choose one of this airport's terminals: ${terminals.join(', ')}.`,
+      );
+    }
+  }
+  if (changes.imageUrl) {
+    await retainImage(transaction, changes.imageUrl, 'cover');
+  }
+  await transaction
+    .updateTable('restaurants')
+    .set(buildRestaurantRow(after))
+    .where('id', '=', restaurantId)
+    .execute();
+
+  const description = describeChanges(before, after, AUDITED_FIELDS);
+  if (description) {
+    await edit.recordChange(
+      'restaurant.update',
+      `${before.name}: ${description}`,
+    );
+  }
+  return after;
+}
