@@ -3,6 +3,8 @@ import type { Database } from '../database/database';
 export interface NewAuditEvent {
   /** Null when the server itself made the change. */
   actorUserId: string | null;
+  /** The staff member whose role changed. */
+  subjectUserId?: string;
   restaurantId: string | null;
   /** Such as "item.update". */
   action: string;
@@ -14,5 +16,8 @@ export async function recordAuditEvent(
   transaction: Database,
   event: NewAuditEvent,
 ): Promise<void> {
-  await transaction.insertInto('auditEvents').values(event).execute();
+  await transaction
+    .insertInto('auditEvents')
+    .values({ ...event, isAutomatic: event.actorUserId === null })
+    .execute();
 }

@@ -1,19 +1,12 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { foldText } from '../../core/text';
 
-const LAST_LATIN_CODE_POINT = 0x1eff;
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
-}
+const LAST_SCANNED_CODE_POINT = 0x1eff;
 
 /** Maps "e" to "EeÈÉÊË…", and so on for the Latin, Greek and Cyrillic letters. */
 function groupLetterVariants(): Map<string, string> {
   const variants = new Map<string, string>();
-  for (let codePoint = 0; codePoint <= LAST_LATIN_CODE_POINT; codePoint++) {
+  for (let codePoint = 0; codePoint <= LAST_SCANNED_CODE_POINT; codePoint++) {
     const letter = String.fromCodePoint(codePoint);
     if (/\p{Cased_Letter}/u.test(letter)) {
       const baseLetter = foldText(letter);

@@ -12,13 +12,18 @@ CREATE INDEX staff_members_restaurant ON staff_members (restaurant_id);
 CREATE TABLE audit_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   actor_user_id uuid REFERENCES users ON DELETE SET NULL,
+  -- Distinguishes the server's own changes from those of a deleted account.
+  is_automatic boolean NOT NULL DEFAULT false,
+  -- A reference rather than text in `summary`, so that deleting the account removes the address.
+  subject_user_id uuid REFERENCES users ON DELETE SET NULL,
   restaurant_id uuid REFERENCES restaurants,
   action text NOT NULL,
   summary text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX audit_events_restaurant ON audit_events (restaurant_id, id);
-CREATE INDEX audit_events_actor ON audit_events (actor_user_id);
+CREATE INDEX audit_events_actor ON audit_events (actor_user_id, id);
+CREATE INDEX audit_events_subject ON audit_events (subject_user_id) WHERE subject_user_id IS NOT NULL;
 
 CREATE TABLE coupons (
   code text PRIMARY KEY,

@@ -12,6 +12,8 @@ export interface AdministrationTables {
   auditEvents: {
     id: Generated<string>;
     actorUserId: string | null;
+    isAutomatic: Generated<boolean>;
+    subjectUserId: string | null;
     restaurantId: string | null;
     action: string;
     summary: string;

@@ -1,0 +1,45 @@
+import type { NewRestaurant } from '../../core/api/operator';
+import type { Restaurant } from '../../core/api/restaurants';
+import { TAX_RATE_SCALE } from '../../core/pricing';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { getRestaurant } from '../catalog/restaurants';
+import type { Database } from '../database/database';
+import { HttpError } from '../http/httpError';
+import { lockAirport } from './airports';
+
+export function createRestaurant(
+  db: Database,
+  actorUserId: string,
+  { taxRate, hours = [], ...fields }: NewRestaurant,
+): Promise<Restaurant> {
+  return db.transaction().execute(async transaction => {
+    const airport = await lockAirport(transaction, fields.airportId);
+    if (!airport.terminals.includes(fields.terminal)) {
+      throw new HttpError(
+        422,
+        'unknown_terminal',
+        `Choose one of the terminals of ${
+          airport.code
+        }: ${airport.terminals.join(', ')}.`,
+      );
+    }
+    const { id } = await transaction
+      .insertInto('restaurants')
+      .values({
+        ...fields,
+        lat: airport.lat,
+        lng: airport.lng,
+        hours: JSON.stringify(hours),
+        taxRateMillionths: Math.round(taxRate * TAX_RATE_SCALE),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await recordAuditEvent(transaction, {
+      actorUserId,
+      restaurantId: id,
+      action: 'restaurant.create',
+      summary: `Added restaurant ${fields.name} in ${airport.code} ${fields.terminal}`,
+    });
+    return getRestaurant(transaction, id);
+  });
+}

@@ -1,0 +1,81 @@
+import type { Restaurant } from '../../core/api/restaurants';
+import { formatDecimalAmount } from '../../core/money';
+import { PAYMENT_TYPE_LABELS } from '../../core/paymentSummary';
+import { convertToWallTime } from '../../core/time';
+import type { Database } from '../database/database';
+import { selectLedgerEntries } from './ledgerEntries';
+import type { ReportPeriod } from './reportPeriod';
+
+export const PAYMENTS_CSV_HEADER = [
+  'Date',
+  'Time',
+  'Time zone',
+  'Restaurant',
+  'Type',
+  'Pickup code',
+  'Subtotal',
+  'Discount',
+  'Tax',
+  'Total',
+  'Coupon',
+  'Method',
+  'Refund reason',
+  'Order ID',
+  'Capture ID',
+];
+
+/** One row per charge and per refund. Refunds are negative, so the Total column sums to the money kept. */
+export async function listPaymentsCsvRows(
+  db: Database,
+  restaurant: Restaurant,
+  period: ReportPeriod,
+): Promise<(string | null)[][]> {
+  const entries = await db
+    .selectFrom(selectLedgerEntries(restaurant.id, period).as('entries'))
+    .innerJoin('orders', 'orders.id', 'entries.orderId')
+    .innerJoin('payments', 'payments.orderId', 'entries.orderId')
+    .select([
+      'kind',
+      'occurredAt',
+      'orders.id',
+      'pickupCode',
+      'orders.subtotalCents',
+      'orders.discountCents',
+      'orders.taxCents',
+      'orders.totalCents',
+      'couponCode',
+      'statusReason',
+      'payments.type',
+      'captureId',
+    ])
+    .orderBy('occurredAt')
+    .orderBy('kind', 'desc')
+    .execute();
+
+  return entries.map(entry => {
+    const isRefund = entry.kind === 'refund';
+    const wallTime = new Date(
+      convertToWallTime(entry.occurredAt.getTime(), restaurant.timezone),
+    ).toISOString();
+    const amounts = [
+      entry.subtotalCents,
+      entry.discountCents,
+      entry.taxCents,
+      entry.totalCents,
+    ];
+    return [
+      wallTime.slice(0, 10),
+      wallTime.slice(11, 19),
+      restaurant.timezone,
+      restaurant.name,
+      isRefund ? 'Refund' : 'Sale',
+      entry.pickupCode,
+      ...amounts.map(cents => formatDecimalAmount(isRefund ? -cents : cents)),
+      entry.couponCode,
+      entry.totalCents > 0 ? PAYMENT_TYPE_LABELS[entry.type] : null,
+      isRefund ? entry.statusReason : null,
+      entry.id,
+      entry.captureId,
+    ];
+  });
+}
