@@ -1,0 +1,142 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { getErrorMessage } from '../../api/ApiError';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useIsOffline } from '../../connection/connectionState';
+import type { CartSummary } from '../../hooks/useCartSummary';
+import { useCheckoutOutcome } from '../../queries/payments';
+import {
+  setPaymentFailure,
+  usePaymentProgressStore,
+} from '../../store/checkoutStore';
+import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
+import CheckoutBill from './CheckoutBill';
+import CheckoutFooter from './CheckoutFooter';
+import {
+  describeFailure,
+  listBlockingProblems,
+  type CheckoutActions,
+} from './checkoutProblems';
+import ConfirmationTimeNotice from './ConfirmationTimeNotice';
+import PaymentMethodSheet from './PaymentMethodSheet';
+import PaymentProgress, { type PaymentStep } from './PaymentProgress';
+import PickupCard from './PickupCard';
+import ProblemNotice from './ProblemNotice';
+import SaveMethodCard from './SaveMethodCard';
+import { useCouponError } from './useCouponError';
+import { usePaymentSelection, type PaymentChoice } from './usePaymentSelection';
+import { usePlaceOrder } from './usePlaceOrder';
+
+/** Null when Pay may be offered: nothing is in progress, and no earlier attempt is pending. */
+function usePaymentStep(): PaymentStep | null {
+  const phase = usePaymentProgressStore(state => state.phase);
+  const { attempt, outcome } = useCheckoutOutcome();
+  const isOffline = useIsOffline();
+  if (phase !== 'idle') {
+    return phase;
+  }
+  if (attempt && outcome?.state !== 'not_received') {
+    return isOffline ? 'resolvingOffline' : 'resolving';
+  }
+  return null;
+}
+
+export default function CheckoutForm({ cart }: { cart: CartSummary }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const paymentStep = usePaymentStep();
+  const { outcome } = useCheckoutOutcome();
+  const failure = usePaymentProgressStore(state => state.failure);
+  const couponError = useCouponError(cart);
+  const selection = usePaymentSelection();
+  const checkout = usePlaceOrder(cart, selection);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  // A failure describes the order as it was, so leaving the screen clears it.
+  useFocusEffect(useCallback(() => () => setPaymentFailure(null), []));
+
+  if (paymentStep) {
+    return (
+      <PaymentProgress
+        step={paymentStep}
+        onCancelApproval={checkout.cancelApproval}
+      />
+    );
+  }
+
+  const { restaurant, totals } = cart;
+  const { optionsQuery } = selection;
+  const actions: CheckoutActions = {
+    openHome: () =>
+      navigation.navigate('Tabs', { screen: 'Eat' }, { pop: true }),
+    openPickupTime: () =>
+      navigation.navigate('PickupTime', { restaurantId: restaurant.id }),
+    openMethodSheet: () => setIsSheetVisible(true),
+  };
+  const problems = listBlockingProblems(cart, couponError, actions);
+
+  function selectChoice(choice: PaymentChoice) {
+    selection.selectChoice(choice);
+    checkout.discardApproval();
+    setPaymentFailure(null);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <Screen
+      scroll
+      header={<ScreenHeader title="Checkout" subtitle={restaurant.name} />}
+      footer={
+        <CheckoutFooter
+          restaurant={restaurant}
+          totalCents={totals.totalCents}
+          choice={selection.selectedChoice}
+          disabled={isOffline || problems.length > 0}
+          onChangeMethod={actions.openMethodSheet}
+          onPay={checkout.placeOrder}
+        />
+      }
+    >
+      {problems.map(problem => (
+        <ProblemNotice key={problem.key} problem={problem} tone="warning" />
+      ))}
+      {failure && problems.length === 0 && (
+        <ProblemNotice
+          problem={describeFailure(failure, actions)}
+          tone="error"
+        />
+      )}
+      {outcome?.state === 'not_received' && !failure && (
+        <Notice
+          tone="warning"
+          title="Your order hasn't reached us"
+          message="It is safe to pay again. You will be charged only once."
+        />
+      )}
+      {optionsQuery.isLoadingError && !isOffline && (
+        <Notice
+          tone="error"
+          title="Payment methods didn't load"
+          message={getErrorMessage(optionsQuery.error)}
+          action={{ label: 'Try again', onPress: () => optionsQuery.refetch() }}
+        />
+      )}
+      <CheckoutFlightWarning restaurant={restaurant} pickupAt={cart.pickupAt} />
+      <ConfirmationTimeNotice restaurant={restaurant} />
+      <PickupCard cart={cart} onChangeTime={actions.openPickupTime} />
+      {selection.canSaveMethod && totals.totalCents > 0 && (
+        <SaveMethodCard selection={selection} />
+      )}
+      <CheckoutBill cart={cart} />
+      <PaymentMethodSheet
+        visible={isSheetVisible}
+        choices={selection.choices}
+        selectedId={selection.selectedChoice?.id}
+        onSelect={selectChoice}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+import type { ApiErrorBody } from '../../core/api/common';
+import { createPersistedStore } from '../storage/persistedStore';
+
+/** A `POST /orders` that was sent and has no final outcome yet. */
+export interface CheckoutAttempt {
+  idempotencyKey: string;
+  /** Undefined if the account had not loaded. */
+  userId: string | undefined;
+  /** Epoch milliseconds of the latest request with this key. */
+  sentAt: number;
+}
+
+interface CheckoutState {
+  attempt: CheckoutAttempt | null;
+  /** The saved method or wallet to preselect. */
+  preferredChoiceId: string | null;
+}
+
+export const useCheckoutStore = createPersistedStore<CheckoutState>(
+  () => ({ attempt: null, preferredChoiceId: null }),
+  { name: 'checkout', version: 1 },
+);
+
+interface PaymentProgressState {
+  phase: 'idle' | 'approving' | 'submitting';
+  /** Why the latest payment placed no order. */
+  failure: ApiErrorBody | null;
+}
+
+/** Global, since a payment continues if the user leaves Checkout. */
+export const usePaymentProgressStore = create<PaymentProgressState>(() => ({
+  phase: 'idle',
+  failure: null,
+}));
+
+/** The stored attempt, unless another user made it. */
+export function useCheckoutAttempt(
+  userId: string | undefined,
+): CheckoutAttempt | null {
+  const attempt = useCheckoutStore(state => state.attempt);
+  const isOtherUser = userId && attempt?.userId && attempt.userId !== userId;
+  return isOtherUser ? null : attempt;
+}
+
+/** Resolves once `attempt` is written to the device. */
+export async function saveCheckoutAttempt(
+  attempt: CheckoutAttempt,
+): Promise<void> {
+  await useCheckoutStore.setState({ attempt });
+}
+
+export function clearCheckoutAttempt(): void {
+  useCheckoutStore.setState({ attempt: null });
+}
+
+export function setPaymentPhase(phase: PaymentProgressState['phase']): void {
+  usePaymentProgressStore.setState({ phase });
+}
+
+export function setPaymentFailure(failure: ApiErrorBody | null): void {
+  usePaymentProgressStore.setState({ failure });
+}
