@@ -29,3 +29,8 @@ useSessionStore.subscribe((state, previousState) => {
     queryClient.clear();
   }
 });
+
+/** Refetches the queries whose key starts with `resourceKey`. */
+export function invalidateResource(resourceKey: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [resourceKey] });
+}

@@ -68,3 +68,40 @@
   color: var(--heading);
   font-weight: 700;
 }
+
+.table time {
+  white-space: nowrap;
+}
+
+.table td > a {
+  display: inline-flex;
+  align-items: center;
+  min-height: var(--target-size);
+  padding: 0 10px;
+  border-radius: var(--radius-control);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.table td > a:is(:hover, :active) {
+  background: var(--brand-tint);
+}
+
+/* Safari ignores position: relative on a row; a transform makes it the containing block everywhere. */
+.table tr:has([data-row-action]) {
+  transform: translate(0);
+}
+
+.table tr:has([data-row-action]):is(:hover, :active) {
+  background: var(--page);
+}
+
+.table td > button[data-row-action] {
+  filter: none;
+}
+
+.table [data-row-action]::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}

@@ -3,8 +3,6 @@ import styles from './DataTable.module.css';
 
 export interface TableColumn<Item> {
   header: string;
-  /** For a column of buttons, whose header is for screen readers only. */
-  isHeaderHidden?: boolean;
   align?: 'right';
   /** `<strong>` is a cell's main line and `<small>` its second line. */
   renderCell: (item: Item) => ReactNode;
@@ -17,6 +15,8 @@ interface DataTableProps<Item> {
   getKey: (item: Item) => string;
   /** Rendered as the last row, in bold. */
   totals?: Item;
+  /** A last cell of buttons or links. One marked `data-row-action` covers its whole row. */
+  renderActions?: (item: Item) => ReactNode;
 }
 
 export default function DataTable<Item>({
@@ -25,6 +25,7 @@ export default function DataTable<Item>({
   items,
   getKey,
   totals,
+  renderActions,
 }: DataTableProps<Item>) {
   function renderRow(item: Item) {
     return (
@@ -34,6 +35,7 @@ export default function DataTable<Item>({
             {column.renderCell(item)}
           </td>
         ))}
+        {renderActions && <td data-align="right">{renderActions(item)}</td>}
       </tr>
     );
   }
@@ -48,15 +50,16 @@ export default function DataTable<Item>({
       <table aria-label={label} className={styles.table}>
         <thead>
           <tr>
-            {columns.map(({ header, isHeaderHidden, align }) => (
+            {columns.map(({ header, align }) => (
               <th key={header} scope="col" data-align={align}>
-                <span
-                  className={isHeaderHidden ? 'visually-hidden' : undefined}
-                >
-                  {header}
-                </span>
+                {header}
               </th>
             ))}
+            {renderActions && (
+              <th scope="col">
+                <span className="visually-hidden">Actions</span>
+              </th>
+            )}
           </tr>
         </thead>
         <tbody>{items.map(renderRow)}</tbody>

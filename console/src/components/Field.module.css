@@ -23,6 +23,17 @@
   font-size: 1rem;
 }
 
+select.control {
+  padding-right: 36px;
+  background: linear-gradient(45deg, transparent 50%, currentColor 50%) right
+      19px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center /
+      5px 5px no-repeat,
+    var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 textarea.control {
   resize: vertical;
 }
@@ -81,6 +92,7 @@ textarea.control {
 
 .search {
   position: relative;
+  flex: 1;
   min-width: min(100%, 280px);
   color: var(--secondary);
 }

@@ -2,7 +2,7 @@ import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import styles from './States.module.css';
+import Skeleton from './Skeleton';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch(): unknown };
@@ -33,11 +33,5 @@ export default function QueryState<Data>({
       </div>
     );
   }
-  return (
-    <div role="status" aria-label="Loading" className={styles.skeleton}>
-      <div />
-      <div />
-      <div />
-    </div>
-  );
+  return <Skeleton />;
 }

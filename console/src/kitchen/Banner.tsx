@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import Icon from '../components/Icon';
+import { joinClassNames } from '../components/joinClassNames';
+import styles from './Banner.module.css';
+
+interface BannerProps {
+  variant: 'disconnected' | 'muted' | 'newOrder' | 'paused' | 'error' | 'info';
+  icon: string;
+  title: string;
+  detail: string;
+  action?: ReactNode;
+}
+
+export default function Banner({
+  variant,
+  icon,
+  title,
+  detail,
+  action,
+}: BannerProps) {
+  return (
+    <div
+      role="alert"
+      className={joinClassNames(styles.banner, styles[variant])}
+    >
+      <Icon icon={icon} size={24} />
+      <p className={styles.text}>
+        <strong>{title}</strong> {detail}
+      </p>
+      {action}
+    </div>
+  );
+}

@@ -1,0 +1,46 @@
+import type { MouseEvent } from 'react';
+import type { Order } from '../../../core/api/orders';
+import Button, { type ButtonProps } from '../components/Button';
+import { useAdvanceOrder } from './useOrderActions';
+
+const ACTION_LABELS = {
+  accepted: 'Accept',
+  preparing: 'Start',
+  ready: 'Mark ready',
+  collected: 'Hand over',
+};
+
+export type ForwardStatus = keyof typeof ACTION_LABELS;
+
+interface AdvanceButtonProps {
+  order: Order;
+  status: ForwardStatus;
+  variant?: ButtonProps['variant'];
+  onSuccess?: () => void;
+}
+
+export default function AdvanceButton({
+  order,
+  status,
+  variant = 'primary',
+  onSuccess,
+}: AdvanceButtonProps) {
+  const statusChange = useAdvanceOrder(order, onSuccess);
+
+  function handleClick(event: MouseEvent) {
+    // The second click of a double-click lands on the card that has just moved under the pointer.
+    if (event.detail !== 2) {
+      statusChange.mutate(status);
+    }
+  }
+
+  return (
+    <Button
+      variant={variant}
+      isLoading={statusChange.isPending}
+      onClick={handleClick}
+    >
+      {ACTION_LABELS[status]}
+    </Button>
+  );
+}

@@ -1,0 +1,100 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { close, funnelOutline, timeOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import type { AuditEvent } from '../../../../core/api/operator';
+import type { RestaurantSummary } from '../../../../core/api/staff';
+import { formatDateTime } from '../../../../core/time';
+import { getAuditEventsQuery } from '../../api/audit';
+import Button from '../../components/Button';
+import DataTable, { type TableColumn } from '../../components/DataTable';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import PagedList from '../../components/PagedList';
+import RestaurantPickerDialog from '../../components/RestaurantPickerDialog';
+import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
+
+const COLUMNS: TableColumn<AuditEvent>[] = [
+  {
+    header: 'Who and when',
+    renderCell: ({ isAutomatic, actorEmail, createdAt }) => (
+      <>
+        <strong>
+          {isAutomatic ? 'Preboard' : actorEmail ?? 'Deleted account'}
+        </strong>
+        <small>
+          <time>{formatDateTime(createdAt, LOCAL_TIMEZONE)}</time>
+        </small>
+      </>
+    ),
+  },
+  {
+    header: 'Change',
+    renderCell: ({ subjectEmail, summary }) =>
+      subjectEmail ? `${subjectEmail}: ${summary}` : summary,
+  },
+  {
+    header: 'Restaurant',
+    renderCell: ({ restaurantName, airportCode }) => (
+      <>
+        {restaurantName}
+        <small>{airportCode}</small>
+      </>
+    ),
+  },
+];
+
+export default function ActivityPage() {
+  const [restaurant, setRestaurant] = useState<RestaurantSummary | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const eventsQuery = useInfiniteQuery(getAuditEventsQuery(restaurant?.id));
+
+  return (
+    <Page
+      title="Activity"
+      description="Who changed what, newest first."
+      actions={
+        restaurant ? (
+          <Button
+            variant="tinted"
+            icon={close}
+            aria-label={`Clear filter: ${restaurant.name}`}
+            onClick={() => setRestaurant(null)}
+          >
+            {restaurant.name}
+          </Button>
+        ) : (
+          <Button icon={funnelOutline} onClick={() => setIsPickerOpen(true)}>
+            Filter by restaurant
+          </Button>
+        )
+      }
+    >
+      <PagedList
+        query={eventsQuery}
+        emptyState={
+          <EmptyState
+            icon={timeOutline}
+            title="No changes yet"
+            hint="Changes to menus, settings, staff, coupons and payments are recorded here."
+          />
+        }
+      >
+        {events => (
+          <DataTable
+            label="Activity"
+            columns={COLUMNS}
+            items={events}
+            getKey={event => event.id}
+          />
+        )}
+      </PagedList>
+      {isPickerOpen && (
+        <RestaurantPickerDialog
+          title="Filter by restaurant"
+          onSelect={setRestaurant}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Page>
+  );
+}
