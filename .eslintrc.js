@@ -34,13 +34,10 @@ module.exports = {
           ),
           forbidImports('./server', ['src', 'console', 'platform', ...TOOLING]),
           forbidImports('./console', ['src', 'server', 'platform', ...TOOLING]),
-          forbidImports('./paymentPage', [
-            'src',
-            'server',
-            'console',
-            'platform',
-            ...TOOLING,
-          ]),
+          forbidImports(
+            ['./paymentPage', './planViewer'],
+            ['src', 'server', 'console', 'platform', ...TOOLING],
+          ),
           forbidImports(
             ['./platform', './index.js'],
             ['server', 'console', ...TOOLING],
@@ -61,7 +58,12 @@ module.exports = {
       rules: { 'react-native/no-raw-text': ['error', { skip: ['AppText'] }] },
     },
     {
-      files: ['console/**', 'paymentPage/**', 'platform/browser/**'],
+      files: [
+        'console/**',
+        'paymentPage/**',
+        'planViewer/**',
+        'platform/browser/**',
+      ],
       env: { browser: true },
     },
     {

@@ -1,17 +1,45 @@
+const ESM_ONLY_PACKAGES = [
+  '@noble',
+  'brotli',
+  'cookie',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'polylabel',
+  'robust-predicates',
+  'tinyqueue',
+  'unicode-properties',
+  'unicode-trie',
+  'unpdf',
+];
+
+// Prefixes of packages that expect Metro to compile them.
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@bugsnag',
+  '@gorhom',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+
 function createNodeProject(name) {
   return {
     displayName: name,
     testEnvironment: 'node',
     roots: [`<rootDir>/test/${name}`],
-    transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    // These packages ship only ES modules.
+    transform: {
+      '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+    },
     transformIgnorePatterns: [
-      'node_modules/(?!.*(cookie|polylabel|tinyqueue|robust-predicates)/)',
+      `node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`,
     ],
   };
 }
 
 function createPhoneProject(platform) {
+  const transformedPackages = [...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -20,7 +48,7 @@ function createPhoneProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|standard-navigation|polylabel|tinyqueue|robust-predicates))',
+      `node_modules/(?!(${transformedPackages.join('|')}))`,
     ],
   };
 }
