@@ -25,6 +25,13 @@ const EXTENSIONS = [
   '.json',
 ];
 
+const ROLLDOWN_OPTIONS = {
+  // Some React Native libraries publish JSX in `.js` files.
+  moduleTypes: { '.js': 'jsx' },
+  // expo-modules-core imports `declare class` types as if they were values.
+  shimMissingExports: true,
+} satisfies Rolldown.InputOptions;
+
 /** Reanimated's hooks need the worklets Babel plugin. Babel is slow, so it runs only on files that call them. */
 function createWorkletsPlugin(): Plugin {
   return {
@@ -55,8 +62,6 @@ export function createBaseConfig({ command }: ConfigEnv): UserConfig {
     global: 'globalThis',
     'process.env.EXPO_OS': JSON.stringify('web'),
   };
-  // Some React Native libraries publish JSX in `.js` files.
-  const moduleTypes: Rolldown.ModuleTypes = { '.js': 'jsx' };
 
   return {
     root: path.join(import.meta.dirname, 'platform/browser'),
@@ -70,7 +75,7 @@ export function createBaseConfig({ command }: ConfigEnv): UserConfig {
     },
     optimizeDeps: {
       rolldownOptions: {
-        moduleTypes,
+        ...ROLLDOWN_OPTIONS,
         resolve: { extensions: EXTENSIONS },
         transform: { define },
         plugins: [createWorkletsPlugin()],
@@ -79,7 +84,7 @@ export function createBaseConfig({ command }: ConfigEnv): UserConfig {
     build: {
       outDir: path.join(import.meta.dirname, 'dist/app'),
       emptyOutDir: true,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: ROLLDOWN_OPTIONS,
     },
   };
 }
