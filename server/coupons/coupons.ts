@@ -5,7 +5,7 @@ import { evaluateCoupon } from '../../core/coupons';
 import type { Database, Tables } from '../database/database';
 import { unwrapResult } from '../http/httpError';
 
-function mapCouponRow(row: Selectable<Tables['coupons']>): Coupon {
+export function mapCouponRow(row: Selectable<Tables['coupons']>): Coupon {
   return { ...row, expiresAt: row.expiresAt.toISOString() };
 }
 

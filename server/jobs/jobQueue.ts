@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -127,10 +127,16 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
     },
 
     async start(): Promise<void> {
-      await boss.start();
-      for (const name of workers.keys()) {
-        await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
-      }
+      await db.transaction().execute(async transaction => {
+        // pg-boss fails when two servers install its schema at the same time.
+        await sql`SELECT pg_advisory_xact_lock(hashtext('job queue installation'))`.execute(
+          transaction,
+        );
+        await boss.start();
+        for (const name of workers.keys()) {
+          await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+        }
+      });
       runningWorkers = [...workers.values()].map(startWorker => startWorker());
     },
 

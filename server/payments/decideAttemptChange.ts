@@ -99,16 +99,24 @@ function createSaveMethodEffect(
   { order: { userId }, payment: { type, label, last4 } }: OrderRecord,
   vaultToken: string,
 ): OrderEffect {
-  return transaction =>
-    userId
+  return async transaction => {
+    // The account may have been deleted during the processor call.
+    const user = await transaction
+      .selectFrom('users')
+      .select('id as userId')
+      .where('id', '=', userId)
+      .forKeyShare()
+      .executeTakeFirst();
+    await (user
       ? savePaymentMethod(transaction, {
-          userId,
+          ...user,
           type,
           label,
           last4,
           vaultToken,
         })
-      : removeVaultToken(context, transaction, vaultToken);
+      : removeVaultToken(context, transaction, vaultToken));
+  };
 }
 
 function buildAuthorizedChange(

@@ -1,7 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { calculateTotals } from '../../core/pricing';
+import {
+  createSignedInStaff,
+  createSignedInUser,
+  insertMenuItem,
+  insertRestaurant,
+} from './fixtures';
 
 const FIXTURE_TAX_RATE = 0.08875;
+/** The fixture's burger with insertCoupon's 10% off, tax included. */
+export const DISCOUNTED_TOTAL_CENTS = 1176;
+
+/** A new restaurant with a $12.00 burger, its staff and a traveler. */
+export async function createOrderFixture(server, restaurantOverrides = {}) {
+  const restaurant = await insertRestaurant(server, restaurantOverrides);
+  return {
+    restaurant,
+    item: await insertMenuItem(server, restaurant.id),
+    traveler: await createSignedInUser(server),
+    crew: await createSignedInStaff(server, 'crew', restaurant.id),
+    manager: await createSignedInStaff(server, 'manager', restaurant.id),
+  };
+}
 
 /** One ASAP unit of `item`, paid with `test-approve`, at the tax rate of insertRestaurant. */
 export function buildOrderRequest(item, overrides = {}) {
@@ -48,4 +68,12 @@ export function submitOrderStatus(staff, order, status, reason?) {
 /** Returns the changed Order. */
 export async function setOrderStatus(staff, order, status, reason?) {
   return unwrapResponse(await submitOrderStatus(staff, order, status, reason));
+}
+
+export function submitCancellation(traveler, order) {
+  return traveler.post(`/orders/${order.id}/cancel`);
+}
+
+export function buildScheduledPickup(pickupAt) {
+  return { pickupType: 'scheduled', pickupAt };
 }
