@@ -25,7 +25,7 @@ function AccountSettings({ user }: { user: User }) {
       title: 'Sign out?',
       message:
         'Your orders, pickup codes and receipts leave this device until you sign in again.',
-      confirmLabel: 'Sign out',
+      confirmLabel: 'Yes, sign out',
     });
     if (isConfirmed) {
       await signOut();

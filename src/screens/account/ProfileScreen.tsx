@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,6 @@ import {
 import { getErrorMessage } from '../../api/ApiError';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import { requestConfirmation } from '../../components/ConfirmDialog';
 import { showFlash } from '../../components/FlashMessageHost';
 import FormTextField from '../../components/FormTextField';
 import ListRow from '../../components/ListRow';
@@ -19,6 +18,7 @@ import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useUpdateAccount } from '../../queries/account';
 import { spacing } from '../../theme';
 import AccountGuard from './AccountGuard';
@@ -38,18 +38,7 @@ function ProfileForm({ user }: { user: User }) {
   const isSaved = updateAccount.isSuccess;
   const saveProfile = form.handleSubmit(values => updateAccount.mutate(values));
 
-  usePreventRemove(form.formState.isDirty && !isSaved, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message: "They haven't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardPrompt(form.formState.isDirty && !isSaved);
 
   // An effect, so that the guard above is released before leaving.
   useEffect(() => {

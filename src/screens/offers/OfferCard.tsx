@@ -131,7 +131,7 @@ export default function OfferCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
+  card: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
   fill: { flex: 1 },
   heading: { flexDirection: 'row', gap: spacing.md },
   conditions: { gap: 6 },

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
 import { useNow } from '../../connection/serverClock';
-import { useFloatingBarInset } from '../../context/FloatingBarInsetContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRestaurants } from '../../queries/catalog';
 import { useOffers } from '../../queries/offers';
 import { useAirportStore } from '../../store/airportStore';
-import { spacing } from '../../theme';
 import OfferCard from './OfferCard';
 
 function OfferList() {
@@ -19,7 +17,6 @@ function OfferList() {
   const query = useOffers(airport?.id);
   const { data: restaurants } = useRestaurants(airport?.id);
   const refreshControl = usePullToRefresh(query.refetch);
-  const paddingBottom = useFloatingBarInset();
   const now = useNow();
   useRefetchOnFocus(query.refetch);
 
@@ -42,7 +39,7 @@ function OfferList() {
     );
   }
   return (
-    <FlashList
+    <List
       data={coupons}
       keyExtractor={coupon => coupon.code}
       renderItem={({ item }) => (
@@ -52,7 +49,6 @@ function OfferList() {
           timezone={airport?.timezone ?? 'UTC'}
         />
       )}
-      contentContainerStyle={{ padding: spacing.gutter, paddingBottom }}
       refreshControl={refreshControl}
     />
   );

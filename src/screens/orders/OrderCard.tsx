@@ -69,7 +69,7 @@ function OrderCard({ order, now }: { order: Order; now: number }) {
 export default memo(OrderCard);
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
+  card: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
   summary: { gap: spacing.md },
   lines: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Order } from '../../../core/api/orders';
 import { isOrderActive } from '../../../core/orderStatus';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
 import QueryFallback from '../../components/QueryFallback';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
 import { useNow } from '../../connection/serverClock';
-import { useFloatingBarInset } from '../../context/FloatingBarInsetContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useActiveOrders, usePastOrders } from '../../queries/orders';
@@ -49,7 +48,6 @@ function buildRows(
 
 export default function OrderList() {
   const navigation = useNavigation();
-  const paddingBottom = useFloatingBarInset();
   const now = useNow();
   const activeQuery = useActiveOrders();
   const pastQuery = usePastOrders();
@@ -90,7 +88,7 @@ export default function OrderList() {
   }
 
   return (
-    <FlashList
+    <List
       data={rows}
       extraData={now}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
@@ -102,9 +100,6 @@ export default function OrderList() {
           <OrderCard order={row} now={now} />
         )
       }
-      // A new active order must appear at the top, not above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...styles.content, paddingBottom }}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       ListFooterComponent={
@@ -122,6 +117,5 @@ export default function OrderList() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
-  title: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  title: { paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
 });

@@ -1,0 +1,129 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton } from './support/interactions';
+import { getCurrentRouteName, renderApp } from './support/renderApp';
+import { renderWithOrder } from './support/renderWithOrder';
+
+function renderProfile() {
+  return renderApp({ path: 'account/profile', isSignedIn: true });
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByText('Your Preboard account');
+}
+
+async function readDeviceStorage() {
+  return JSON.stringify(
+    await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+  );
+}
+
+describe('profile', () => {
+  test('saves the name and the phone', async () => {
+    const { controls } = await renderProfile();
+    await enterText('Name', ' Test Traveler ');
+    await enterText('Phone for pickup', '(212) 555-0142');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(getCurrentRouteName()).not.toBe('Profile'));
+    expect(controls.data.user).toMatchObject({
+      name: 'Test Traveler',
+      phone: '(212) 555-0142',
+    });
+  });
+
+  test('shows the error of an invalid phone', async () => {
+    await renderProfile();
+    await enterText('Phone for pickup', '555');
+    await pressButton('Save');
+    expect(await screen.findByText(/7 to 15 digits/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when saving fails', async () => {
+    const { setOffline } = await renderProfile();
+    await enterText('Name', 'Test Traveler');
+    await setOffline(true);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/can't reach Preboard/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test Traveler');
+  });
+
+  test('asks before discarding unsaved text', async () => {
+    await renderProfile();
+    await enterText('Name', 'Test Traveler');
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(getCurrentRouteName()).toBe('Profile');
+  });
+});
+
+test('the notification switch saves the setting', async () => {
+  const { controls } = await renderApp({ path: 'account', isSignedIn: true });
+  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  await waitFor(() => expect(controls.data.user.pushEnabled).toBe(false));
+});
+
+describe('sign-out', () => {
+  test('clears the device while offline', async () => {
+    const { order, services, setOffline } = await renderWithOrder(
+      {},
+      { path: 'account' },
+    );
+    await screen.findByLabelText(/^Track order/);
+    expect(await readDeviceStorage()).toContain(order.id);
+    await setOffline(true);
+
+    await signOut();
+
+    expect(await readDeviceStorage()).not.toContain(order.id);
+    expect(services.secureStorage.deleteToken).toHaveBeenCalled();
+    expect(services.receiptFiles.deleteAllFiles).toHaveBeenCalled();
+  });
+
+  test('discards a response that arrives afterwards', async () => {
+    let resolveRequest;
+    const pendingResponse = new Promise(resolve => (resolveRequest = resolve));
+    const { order } = await renderWithOrder(
+      {},
+      {
+        path: 'account',
+        prepare: ({ api }) =>
+          jest.spyOn(api.orders, 'listOrders').mockReturnValue(pendingResponse),
+      },
+    );
+    await signOut();
+
+    await act(async () =>
+      resolveRequest({ orders: [order], nextCursor: null }),
+    );
+
+    expect(await readDeviceStorage()).not.toContain(order.id);
+  });
+});
+
+describe('favorites', () => {
+  test('the heart saves a restaurant', async () => {
+    const { controls } = await renderApp({ isSignedIn: true });
+    await pressButton('Add Runway Burger to favorites');
+    await screen.findByLabelText('Remove Runway Burger from favorites');
+    expect(controls.data.favorites).toMatchObject([{ name: 'Runway Burger' }]);
+  });
+
+  test('a failed change is reverted and reported', async () => {
+    const { setOffline } = await renderApp({ isSignedIn: true });
+    await screen.findByLabelText('Add Runway Burger to favorites');
+    await setOffline(true);
+
+    await pressButton('Add Runway Burger to favorites');
+
+    expect(await screen.findByText(/can't reach Preboard/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Add Runway Burger to favorites'),
+    ).toBeOnTheScreen();
+  });
+});

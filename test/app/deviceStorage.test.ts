@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createBoundedStorage } from '../../src/storage/boundedStorage';
+import {
+  createPersistedStore,
+  hydrateStores,
+} from '../../src/storage/persistedStore';
+import { encodeStoredValue } from '../../src/storage/storedValue';
+
+beforeEach(() => AsyncStorage.clear());
+
+describe('createPersistedStore', () => {
+  const INTACT_ENTRY = encodeStoredValue({ state: { count: 5 }, version: 1 });
+
+  async function loadCount(storedText: string, options = {}) {
+    await AsyncStorage.setItem('preboard.store.counter', storedText);
+    const useStore = createPersistedStore(() => ({ count: 0 }), {
+      name: 'counter',
+      version: 1,
+      ...options,
+    });
+    await hydrateStores();
+    return useStore.getState().count;
+  }
+
+  test('restores an intact entry', async () => {
+    expect(await loadCount(INTACT_ENTRY)).toBe(5);
+  });
+
+  test.each([
+    '',
+    'null',
+    '[]',
+    INTACT_ENTRY.slice(0, -3),
+    INTACT_ENTRY.replace('"count":5', '"count":"x"'),
+  ])('starts from the initial state when the entry is %p', async storedText => {
+    expect(await loadCount(storedText)).toBe(0);
+  });
+});
+
+describe('createBoundedStorage', () => {
+  test('evicts the least recently written entry', async () => {
+    const storage = createBoundedStorage('test.', 10);
+    for (const key of ['test.a', 'test.b', 'test.a', 'test.c']) {
+      await storage.setItem(key, '1234');
+    }
+    expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual([
+      'test.a',
+      'test.c',
+    ]);
+  });
+
+  test('counts the entries of an earlier launch', async () => {
+    await AsyncStorage.setItem('test.old', '12345678');
+    const storage = createBoundedStorage('test.', 10);
+    await storage.entries();
+    await storage.setItem('test.new', '1234');
+    expect(await AsyncStorage.getAllKeys()).toEqual(['test.new']);
+  });
+
+  test('skips an entry over the limit and keeps the others', async () => {
+    const storage = createBoundedStorage('test.', 10);
+    await storage.setItem('test.small', '1234');
+    await storage.setItem('test.large', '12345678901');
+    expect(await AsyncStorage.getAllKeys()).toEqual(['test.small']);
+  });
+});

@@ -1,0 +1,94 @@
+import { act, screen } from '@testing-library/react-native';
+import { ApiError } from '../../src/api/ApiError';
+import { pressButton } from './support/interactions';
+import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
+
+function findCurrentStep(label: string) {
+  return screen.findByLabelText(new RegExp(`^${label}, current step`));
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('shows the pickup code as text and as a QR code', async () => {
+  await renderWithOrder();
+  expect(
+    await screen.findByLabelText('Pickup code K 7 M 4 P X'),
+  ).toHaveTextContent('K7M4PX');
+  expect(screen.getByLabelText('QR code for pickup')).toBeOnTheScreen();
+});
+
+test('says when a closed restaurant will confirm', async () => {
+  await renderWithOrder({ acceptDeadlineAt: '2027-01-12T10:10:00Z' });
+  expect(
+    await screen.findByText(/when it opens, by Tue, Jan 12, 5:10 AM EST/),
+  ).toBeOnTheScreen();
+});
+
+test('shows a delay in the ready estimate', async () => {
+  await renderWithOrder({
+    status: 'preparing',
+    readyEstimateAt: '2027-01-11T17:15:00Z',
+  });
+  expect(
+    await screen.findByText(/12:15 PM EST. That is 5 min later than planned/),
+  ).toBeOnTheScreen();
+});
+
+test('discards a live message with an older version', async () => {
+  const { publishOrderChange } = await renderWithOrder({
+    status: 'ready',
+    version: 4,
+  });
+  await findCurrentStep('Ready');
+  jest.useFakeTimers();
+
+  await publishOrderChange({ status: 'accepted', version: 2 });
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(screen.getByLabelText(/^Ready, current step/)).toBeOnTheScreen();
+});
+
+test('polls every 20 s when no live message arrives', async () => {
+  jest.useFakeTimers();
+  const { order } = await renderWithOrder();
+  await findCurrentStep('Placed');
+
+  Object.assign(order, { status: 'ready', version: 2 });
+  await act(() => jest.advanceTimersByTimeAsync(20_100));
+
+  expect(screen.getByLabelText(/^Ready, current step/)).toBeOnTheScreen();
+});
+
+test('offers a new pickup time only until the kitchen starts', async () => {
+  const { publishOrderChange } = await renderWithOrder({ status: 'accepted' });
+  await screen.findByLabelText('Change pickup time');
+
+  await publishOrderChange({ status: 'preparing' });
+
+  await findCurrentStep('Preparing');
+  expect(screen.queryByLabelText('Change pickup time')).toBeNull();
+});
+
+test("shows the server's reason when a cancellation is refused", async () => {
+  const { api } = await renderWithOrder();
+  jest
+    .spyOn(api.orders, 'cancelOrder')
+    .mockRejectedValue(new ApiError('conflict', 'Already accepted.', 409));
+
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('Already accepted.')).toBeOnTheScreen();
+});
+
+test('shows the last known status after an offline restart', async () => {
+  const { controls, services } = await renderWithOrder({ status: 'preparing' });
+  await findCurrentStep('Preparing');
+
+  controls.setFaults({ fail: true });
+  relaunchApp(services);
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(await findCurrentStep('Preparing')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last updated .* EST$/)).toBeOnTheScreen();
+});
