@@ -5,9 +5,11 @@ import ActivityPage from './pages/audit/ActivityPage';
 import BoardPage from './pages/board/BoardPage';
 import CouponsPage from './pages/coupons/CouponsPage';
 import HistoryPage from './pages/history/HistoryPage';
+import MenuPage from './pages/menu/MenuPage';
 import PaymentsPage from './pages/payments/PaymentsPage';
 import ReportsPage from './pages/reports/ReportsPage';
 import RestaurantsPage from './pages/restaurants/RestaurantsPage';
+import SettingsPage from './pages/settings/SettingsPage';
 import OperatorsPage from './pages/staff/OperatorsPage';
 import StaffPage from './pages/staff/StaffPage';
 import ConsoleLayout from './shell/ConsoleLayout';
@@ -20,11 +22,13 @@ const RESTAURANT_ROUTES: RouteObject[] = [
   { index: true, element: <Navigate replace to="board" /> },
   { path: 'board', Component: BoardPage },
   { path: 'history', Component: HistoryPage },
+  { path: 'menu', Component: MenuPage },
   {
     Component: ManagerGuard,
     children: [
       { path: 'reports', Component: ReportsPage },
       { path: 'staff', Component: StaffPage },
+      { path: 'settings', Component: SettingsPage },
     ],
   },
 ];

@@ -61,3 +61,6 @@ export const restaurantChangesSchema = restaurantFieldsSchema
     'Give the latitude and the longitude together.',
   );
 export type RestaurantChanges = z.infer<typeof restaurantChangesSchema>;
+
+export const menuLinkSchema = z.object({ url: z.string() });
+export type MenuLink = z.infer<typeof menuLinkSchema>;

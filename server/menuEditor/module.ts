@@ -6,9 +6,9 @@ import { registerRestaurantRoutes } from './restaurantRoutes';
 
 export async function registerMenuEditorModule(
   app: HttpApp,
-  { db }: ServerContext,
+  context: ServerContext,
 ): Promise<void> {
-  registerRestaurantRoutes(app, db);
-  registerItemRoutes(app, db);
-  await registerCsvRoutes(app, db);
+  registerRestaurantRoutes(app, context);
+  registerItemRoutes(app, context.db);
+  await registerCsvRoutes(app, context.db);
 }

@@ -6,9 +6,14 @@ import {
 } from '../../core/api/menuEditor';
 import { menuSchema } from '../../core/api/menus';
 import { restaurantSchema } from '../../core/api/restaurants';
-import { restaurantChangesSchema } from '../../core/api/restaurantSettings';
+import {
+  menuLinkSchema,
+  restaurantChangesSchema,
+} from '../../core/api/restaurantSettings';
+import { buildMenuLink } from '../../core/links';
 import { getMenu } from '../catalog/menuItems';
-import type { Database } from '../database/database';
+import { getRestaurant } from '../catalog/restaurants';
+import type { ServerContext } from '../context';
 import type { HttpApp } from '../http/httpApp';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { deleteCategory, updateCategory } from './editCategories';
@@ -17,7 +22,10 @@ import { updateRestaurant } from './updateRestaurant';
 
 const categoryQuerySchema = z.object({ name: categoryNameSchema });
 
-export function registerRestaurantRoutes(app: HttpApp, db: Database): void {
+export function registerRestaurantRoutes(
+  app: HttpApp,
+  { db, settings }: ServerContext,
+): void {
   app.patch(
     '/partner/restaurants/:id',
     {
@@ -49,6 +57,22 @@ export function registerRestaurantRoutes(app: HttpApp, db: Database): void {
       },
     },
     request => getMenu(db, request.params.id),
+  );
+
+  app.get(
+    '/partner/restaurants/:id/menu-link',
+    {
+      config: { access: 'manager' },
+      schema: {
+        summary: 'Get the link that opens the menu in the browser app',
+        params: idParamsSchema,
+        response: { 200: menuLinkSchema },
+      },
+    },
+    async request => {
+      const { id } = await getRestaurant(db, request.params.id);
+      return { url: buildMenuLink(settings.appUrl, id) };
+    },
   );
 
   app.patch(

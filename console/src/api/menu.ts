@@ -6,7 +6,10 @@ import type {
 } from '../../../core/api/menuEditor';
 import type { Menu, MenuItem } from '../../../core/api/menus';
 import type { Restaurant } from '../../../core/api/restaurants';
-import type { RestaurantChanges } from '../../../core/api/restaurantSettings';
+import type {
+  MenuLink,
+  RestaurantChanges,
+} from '../../../core/api/restaurantSettings';
 import { client } from './client';
 import { queryClient } from './queryClient';
 import { getCatalogQueryKey } from './restaurants';
@@ -102,4 +105,11 @@ export function useDeleteCategory(restaurantId: string) {
       params: { name },
     }),
   );
+}
+
+export async function fetchMenuUrl(restaurantId: string): Promise<string> {
+  const { data } = await client.get<MenuLink>(
+    `/partner/restaurants/${restaurantId}/menu-link`,
+  );
+  return data.url;
 }

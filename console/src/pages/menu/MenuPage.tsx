@@ -1,0 +1,96 @@
+import {
+  add,
+  cloudUploadOutline,
+  downloadOutline,
+  restaurantOutline,
+} from 'ionicons/icons';
+import { useState } from 'react';
+import { useMenu } from '../../api/menu';
+import { useExportMenu } from '../../api/menuFiles';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import QueryState from '../../components/QueryState';
+import { showErrorToast } from '../../components/toasts';
+import { useCurrentRestaurant } from '../../shell/useCurrentRestaurant';
+import ImportDialog from './import/ImportDialog';
+import ItemDialog, { type ItemDialogTarget } from './item/ItemDialog';
+import MenuBrowser from './MenuBrowser';
+
+export default function MenuPage() {
+  const { restaurant, role } = useCurrentRestaurant();
+  const menuQuery = useMenu(restaurant.id);
+  const menuExport = useExportMenu(restaurant);
+  const [itemTarget, setItemTarget] = useState<ItemDialogTarget | null>(null);
+  const [isImporting, setIsImporting] = useState(false);
+  const canEdit = role !== 'crew';
+  const items = menuQuery.data?.items ?? [];
+
+  const actions = (
+    <>
+      {items.length > 0 && (
+        <Button
+          icon={downloadOutline}
+          isLoading={menuExport.isPending}
+          onClick={() =>
+            menuExport.mutate(undefined, { onError: showErrorToast })
+          }
+        >
+          Export CSV
+        </Button>
+      )}
+      <Button icon={cloudUploadOutline} onClick={() => setIsImporting(true)}>
+        Import CSV
+      </Button>
+      <Button
+        variant="primary"
+        icon={add}
+        onClick={() => setItemTarget({ category: '' })}
+      >
+        Add item
+      </Button>
+    </>
+  );
+
+  return (
+    <Page
+      title="Menu"
+      description={
+        canEdit
+          ? 'Travelers see changes at once. Past orders stay as they were.'
+          : 'Switch off what has run out. A manager can change the rest.'
+      }
+      actions={canEdit && actions}
+    >
+      <QueryState query={menuQuery}>
+        {menu =>
+          menu.items.length > 0 ? (
+            <MenuBrowser
+              items={menu.items}
+              canEdit={canEdit}
+              onOpenItem={setItemTarget}
+            />
+          ) : (
+            <EmptyState
+              icon={restaurantOutline}
+              title="No items yet"
+              hint={
+                canEdit
+                  ? 'Add your first item, or import a spreadsheet with a name and a price in each row.'
+                  : 'Ask a manager to add the menu.'
+              }
+            />
+          )
+        }
+      </QueryState>
+      {itemTarget && (
+        <ItemDialog
+          {...itemTarget}
+          menuItems={items}
+          onClose={() => setItemTarget(null)}
+        />
+      )}
+      {isImporting && <ImportDialog onClose={() => setIsImporting(false)} />}
+    </Page>
+  );
+}

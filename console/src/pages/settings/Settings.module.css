@@ -1,0 +1,89 @@
+.layout {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) clamp(232px, 22vw, 320px);
+  align-items: start;
+  gap: 16px;
+}
+
+/* Keeps a focused field clear of the save bar. */
+.layout :is(input, select, button) {
+  scroll-margin-bottom: 104px;
+}
+
+.saveBar {
+  position: sticky;
+  bottom: 16px;
+  z-index: 2;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  margin-top: 16px;
+  padding: 12px 12px 12px 20px;
+  border-radius: var(--radius-card);
+  background: var(--surface);
+  box-shadow: var(--shadow-floating);
+}
+
+.saveBar p {
+  flex: 1 1 160px;
+  color: var(--heading);
+  font-weight: 600;
+}
+
+.saveBar p[role='alert'] {
+  color: var(--error-text);
+}
+
+.day {
+  display: grid;
+  grid-template-columns: 136px minmax(0, 1fr) 88px;
+  align-items: start;
+  gap: 8px;
+  padding: 8px 0;
+}
+
+.day + .day {
+  border-top: 1px solid var(--divider);
+}
+
+.periods {
+  display: grid;
+  gap: 8px;
+}
+
+.period,
+.closed {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  min-height: var(--target-size);
+  color: var(--secondary);
+}
+
+.period input {
+  width: 132px;
+  padding-right: 6px;
+  padding-left: 10px;
+}
+
+.menuLink {
+  display: grid;
+  place-items: center;
+  min-height: var(--target-size);
+  margin: -8px 0;
+  font-weight: 600;
+}
+
+@media (max-width: 940px) {
+  .layout {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (max-width: 640px) {
+  .day {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
