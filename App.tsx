@@ -1,5 +1,4 @@
-import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -15,7 +14,7 @@ import { colors } from './src/theme';
 
 export default function App({ services }: { services: Services }) {
   return (
-    <GestureHandlerRootView role="main" style={styles.root}>
+    <View role="main" style={styles.root}>
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar barStyle="dark-content" />
@@ -28,7 +27,7 @@ export default function App({ services }: { services: Services }) {
           </ErrorBoundary>
         </SafeAreaProvider>
       </ServicesContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

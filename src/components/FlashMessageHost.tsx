@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { colors, radii, shadows, spacing, typography } from '../theme';
 
 const FLASH_OPTIONS = {
@@ -22,7 +22,7 @@ export function showFlash(
 /** Rendered once, by App. Show a message with showFlash. */
 export default function FlashMessageHost() {
   const safeArea = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <View role="status" style={[styles.host, { top: safeArea.top }]}>
       <FlashMessage

@@ -1,14 +1,25 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import {
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
-import { registerOpenSheet } from '../store/sheetStore';
+import {
+  markSheetClosed,
+  removeSheet,
+  setSheet,
+  useSheetStore,
+} from '../store/sheetStore';
 import { ANIMATION_DURATION_MS, spacing } from '../theme';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
@@ -32,58 +43,82 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/**
- * Slides in on mount and out on unmount. `children` render in a portal, one commit
- * late, so keep the state of a text input inside them.
- */
-export default function SheetModal({ onClose, children }: SheetModalProps) {
-  const modalRef = useRef<BottomSheetModal>(null);
+function AnimatedSheet({
+  id,
+  onClose,
+  children,
+}: SheetModalProps & { id: string }) {
+  const sheetRef = useRef<BottomSheet>(null);
   const safeArea = useSafeAreaInsets();
-  useAndroidBackPress(onClose);
+  const isOpen = useSheetStore(sheets => sheets[id]?.isOpen);
 
   useEffect(() => {
-    const modal = modalRef.current;
-    const unregisterSheet = registerOpenSheet();
-    Keyboard.dismiss();
-    modal?.present();
-    return () => {
-      unregisterSheet();
-      Keyboard.dismiss();
-      modal?.dismiss();
-    };
-  }, []);
+    if (isOpen) {
+      return;
+    }
+    sheetRef.current?.forceClose();
+    // BottomSheet does not call `onClose` if it is closed before its first layout.
+    const timer = setTimeout(() => removeSheet(id), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [id, isOpen]);
 
-  // The portal is above every screen, so the sheet would cover one that a link or a notification opens.
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <BottomSheet
+        ref={sheetRef}
+        enablePanDownToClose
+        topInset={safeArea.top + spacing.xxl}
+        animationConfigs={ANIMATION_CONFIG}
+        keyboardBlurBehavior="restore"
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={null}
+        // By default the library merges the content into one accessibility element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onClose={isOpen ? onClose : undefined}
+      >
+        {children}
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+/**
+ * Slides in on mount and out on unmount. `children` render in SheetHost, one
+ * commit late, so keep the state of a text input inside them.
+ */
+export default function SheetModal(props: SheetModalProps) {
+  const { onClose } = props;
+  const id = useId();
   const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    setSheet(id, {
+      element: <AnimatedSheet {...props} id={id} />,
+      isOpen: true,
+    });
+  }, [id, props]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      markSheetClosed(id);
+    };
+  }, [id]);
+
+  useAndroidBackPress(onClose);
+  // The host is above every screen, including one that a link or a notification opens.
   useEffect(
     () => navigation.addListener('blur', onClose),
     [navigation, onClose],
   );
 
-  function handleDismiss() {
-    // The library also reports the end of the slide that follows an unmount.
-    if (modalRef.current) {
-      onClose();
-    }
-  }
-
-  return (
-    <BottomSheetModal
-      ref={modalRef}
-      stackBehavior="push"
-      topInset={safeArea.top + spacing.xxl}
-      animationConfigs={ANIMATION_CONFIG}
-      keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundComponent={null}
-      handleComponent={null}
-      // By default the library merges the content into one accessibility element.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      onDismiss={handleDismiss}
-    >
-      {children}
-    </BottomSheetModal>
-  );
+  return null;
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

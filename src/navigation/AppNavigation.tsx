@@ -1,12 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import SessionExpiryRedirect from '../auth/SessionExpiryRedirect';
+import SheetHost from '../components/SheetHost';
 import { useServices } from '../context/ServicesContext';
 import OrderNotifications from '../notification/OrderNotifications';
 import CheckoutRecovery from '../screens/checkout/CheckoutRecovery';
-import { useIsSheetOpen } from '../store/sheetStore';
 import { colors } from '../theme';
 import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -21,19 +19,6 @@ const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }) =>
     options?.title ? `${options.title} · Preboard` : 'Preboard',
 };
-
-/** The screens, hidden from screen readers while a sheet covers them. */
-function Screens() {
-  return (
-    <View
-      aria-hidden={useIsSheetOpen()}
-      collapsable={false}
-      style={styles.screens}
-    >
-      <RootNavigator />
-    </View>
-  );
-}
 
 export default function AppNavigation() {
   const { appUrl, crashReporter } = useServices();
@@ -55,16 +40,12 @@ export default function AppNavigation() {
       onReady={recordCurrentScreen}
       onStateChange={recordCurrentScreen}
     >
-      <BottomSheetModalProvider>
-        <Screens />
-      </BottomSheetModalProvider>
+      <SheetHost>
+        <RootNavigator />
+      </SheetHost>
       <CheckoutRecovery />
       <OrderNotifications />
       <SessionExpiryRedirect />
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  screens: { flex: 1 },
-});

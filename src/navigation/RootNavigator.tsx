@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 import { useAirportSync } from '../hooks/useAirportSync';
 import MenuScreen from '../screens/menu/MenuScreen';
@@ -12,7 +12,7 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function RootNavigator() {
+export default function RootNavigator() {
   useAirportSync(useSession().user?.defaultAirportId);
 
   // A visitor from a menu link downloads the other screens only after starting an order.
@@ -51,5 +51,3 @@ function RootNavigator() {
     </Stack.Navigator>
   );
 }
-
-export default memo(RootNavigator);

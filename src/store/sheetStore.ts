@@ -1,17 +1,28 @@
+import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
-const useSheetStore = create(() => ({ openCount: 0 }));
-
-function changeOpenCount(delta: number): void {
-  useSheetStore.setState(state => ({ openCount: state.openCount + delta }));
+interface HostedSheet {
+  element: ReactElement;
+  /** False while the sheet slides out. */
+  isOpen: boolean;
 }
 
-/** Returns the function that unregisters the sheet. */
-export function registerOpenSheet(): () => void {
-  changeOpenCount(1);
-  return () => changeOpenCount(-1);
+/** The sheets that SheetHost renders, by id. */
+export const useSheetStore = create<Record<string, HostedSheet>>(() => ({}));
+
+export function setSheet(id: string, sheet: HostedSheet): void {
+  useSheetStore.setState({ [id]: sheet });
 }
 
-export function useIsSheetOpen(): boolean {
-  return useSheetStore(state => state.openCount > 0);
+export function removeSheet(id: string): void {
+  const sheets = { ...useSheetStore.getState() };
+  delete sheets[id];
+  useSheetStore.setState(sheets, true);
+}
+
+export function markSheetClosed(id: string): void {
+  const sheet = useSheetStore.getState()[id];
+  if (sheet) {
+    setSheet(id, { ...sheet, isOpen: false });
+  }
 }

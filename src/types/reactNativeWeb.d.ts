@@ -1,8 +1,12 @@
 import 'react-native';
 
+// Supported only by react-native-web.
 declare module 'react-native' {
+  interface ViewProps {
+    inert?: boolean;
+  }
+
   interface ViewStyle {
-    /** Supported only by react-native-web. */
     visibility?: 'hidden' | 'visible';
   }
 }

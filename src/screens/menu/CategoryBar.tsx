@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import ChipRow from '../../components/ChipRow';
 import Touchable from '../../components/Touchable';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../theme';
 import type { MenuCategory } from './menuRows';
 
@@ -23,7 +23,7 @@ export default function CategoryBar({
   onLayout,
 }: CategoryBarProps) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
   const selectedOffset = tabOffsets[selectedIndex] ?? 0;
 

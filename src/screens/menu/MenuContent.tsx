@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Menu } from '../../../core/api/menus';
@@ -10,7 +10,7 @@ import { useIsOffline } from '../../connection/connectionState';
 import { FloatingBarInsetContext } from '../../context/FloatingBarInsetContext';
 import { useAddToCart } from '../../hooks/useAddToCart';
 import { colors, spacing } from '../../theme';
-import ItemSheet from './ItemSheet';
+import { ItemSheet, preloadSheets } from './lazySheets';
 import MenuList from './MenuList';
 
 interface MenuContentProps {
@@ -26,6 +26,7 @@ export default function MenuContent({ menu, initialItemId }: MenuContentProps) {
   const [openItemId, setOpenItemId] = useState(initialItemId);
   const [cartBarHeight, setCartBarHeight] = useState(0);
   const openItem = menu.items.find(({ id }) => id === openItemId);
+  useEffect(preloadSheets, []);
 
   function closeSheet() {
     setOpenItemId(undefined);

@@ -1,9 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Restaurant } from '../../../core/api/restaurants';
 import { buildMenuLink } from '../../../core/links';
 import AppText from '../../components/AppText';
@@ -20,7 +15,7 @@ const FADE_IN_OFFSETS = [70, 130];
 interface MenuTitleBarProps extends Pick<ViewProps, 'onLayout'> {
   restaurant: Restaurant;
   topInset: number;
-  scrollOffset: SharedValue<number>;
+  scrollOffset: Animated.Value;
 }
 
 /** Buttons over the cover picture. Its background and title fade in as the picture scrolls away. */
@@ -31,9 +26,13 @@ export default function MenuTitleBar({
   onLayout,
 }: MenuTitleBarProps) {
   const { appUrl, sharing } = useServices();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_IN_OFFSETS, [0, 1], 'clamp'),
-  }));
+  const fadeStyle = {
+    opacity: scrollOffset.interpolate({
+      inputRange: FADE_IN_OFFSETS,
+      outputRange: [0, 1],
+      extrapolate: 'clamp',
+    }),
+  };
 
   async function shareMenu() {
     const outcome = await sharing.shareLink({

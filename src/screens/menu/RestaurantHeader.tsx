@@ -12,7 +12,7 @@ import RestaurantBadges from '../../components/RestaurantBadges';
 import Touchable from '../../components/Touchable';
 import { useNow } from '../../connection/serverClock';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
-import HoursSheet from './HoursSheet';
+import { HoursSheet } from './lazySheets';
 
 const COVER_HEIGHT = 200;
 

@@ -1,7 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import {
+  Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import type { MenuCategory, MenuRow } from './menuRows';
 
 // Scroll offsets are rounded to physical pixels.
@@ -14,7 +17,7 @@ export function useMenuScroll(
 ) {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const isJumping = useRef(false);
-  const scrollOffset = useSharedValue(0);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
   /** -1 while the list's header is visible. */
   const [categoryIndex, setCategoryIndex] = useState(-1);
 
@@ -32,7 +35,7 @@ export function useMenuScroll(
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
-    scrollOffset.set(contentOffset.y);
+    scrollOffset.setValue(contentOffset.y);
     if (!listRef.current || isJumping.current) {
       return;
     }

@@ -34,9 +34,9 @@ export default function PickupTimeForm({
   const { timezone, airportCode } = restaurant;
   const { slots } = usePickupOptions(restaurant);
   const isTooLate = useIsPickupTooLate(restaurant);
-  const [selection, setSelection] = useState(
-    initialPickupAt ? Date.parse(initialPickupAt) : null,
-  );
+  const [pressedSlot, setPressedSlot] = useState<number | null>(null);
+  const selection =
+    pressedSlot ?? (initialPickupAt ? Date.parse(initialPickupAt) : null);
   // A slot can pass or fill up while it is selected.
   const selectedSlot = slots.find(slot => slot === selection) ?? null;
   const zoneLabel = formatZoneLabel(selectedSlot ?? getNow(), timezone);
@@ -76,7 +76,7 @@ export default function PickupTimeForm({
         slots={slots}
         selectedSlot={selectedSlot}
         isTooLate={isTooLate}
-        onSelect={setSelection}
+        onSelect={setPressedSlot}
       />
     </Screen>
   );

@@ -53,7 +53,6 @@ export default function RescheduleForm({
 
   return (
     <PickupTimeForm
-      key={order?.id}
       title="Change pickup time"
       restaurant={restaurant}
       initialPickupAt={order?.pickupAt ?? null}
