@@ -8,6 +8,8 @@ export interface NotificationContent {
 export interface PushService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Opens this app's system settings; absent where the platform cannot. */
+  openSettings?(): Promise<void>;
   /** Prepares this device to show order notifications. Safe to call repeatedly. */
   registerDevice(): Promise<void>;
   /** Shows the Ready notification. Rejects when the platform could not show it. */

@@ -4,7 +4,7 @@ import type { ConnectivityService } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimeFieldProps } from './dateTimeField';
 import type { HapticsService } from './haptics';
-import type { IndoorMapProps } from './indoorMap';
+import type { IndoorMapProps, PrepareIndoorMap } from './indoorMap';
 import type { LocationService } from './location';
 import type { PasskeyService } from './passkeys';
 import type { PaymentService } from './payments';
@@ -29,6 +29,7 @@ export interface Services {
   secureStorage: SecureStorage;
   sharing: SharingService;
   generateUuid(): string;
+  prepareIndoorMap: PrepareIndoorMap;
   DateTimeField: ComponentType<DateTimeFieldProps>;
   IndoorMap: ComponentType<IndoorMapProps>;
 }
