@@ -20,15 +20,17 @@ interface MailContent extends Pick<MailMessage, 'subject' | 'attachments'> {
 }
 
 function describePickup(order: Order): string {
-  const { pickupAt, pickupCode, restaurant } = order;
   return [
-    `Pickup code: ${pickupCode}`,
-    `Pickup time: ${formatDayAndTime(pickupAt, restaurant.timezone)}`,
-    `Where: ${restaurant.pickupPoint}, ${describePickupLocation(order)}`,
+    `Pickup code: ${order.pickupCode}`,
+    `Where: ${order.restaurant.pickupPoint}, ${describePickupLocation(order)}`,
   ].join('\n');
 }
 
 async function composeReceiptMail(order: Order): Promise<MailContent> {
+  const pickupTime = formatDayAndTime(
+    order.pickupAt,
+    order.restaurant.timezone,
+  );
   const itemLines = order.lines.map(line => {
     const name = [line.name, ...line.optionNames].join(', ');
     const amount = formatCents(line.unitCents * line.quantity);
@@ -43,7 +45,7 @@ async function composeReceiptMail(order: Order): Promise<MailContent> {
     subject: `Your receipt from ${order.restaurant.name}`,
     paragraphs: [
       `${order.restaurant.name} accepted your order. Your receipt is attached.`,
-      describePickup(order),
+      `${describePickup(order)}\nPickup time: ${pickupTime}`,
       itemLines.join('\n'),
       amountLines.join('\n'),
     ],

@@ -37,11 +37,9 @@ function matchOrdersAfterCursor(cursor: string) {
   return sql<boolean>`(orders.created_at, orders.id) < (${createdAt}, ${parts[1]})`;
 }
 
-/** Runs one page of a selectVisibleOrderRows query, newest first. */
-export async function readOrderPage(
+async function readOrderPage(
   query: ReturnType<typeof selectVisibleOrderRows>,
   cursor: string | undefined,
-  pageSize = PAGE_SIZE,
 ): Promise<OrderPage> {
   const remaining = cursor
     ? query.where(matchOrdersAfterCursor(cursor))
@@ -49,11 +47,11 @@ export async function readOrderPage(
   const rows = await remaining
     .orderBy('orders.createdAt', 'desc')
     .orderBy('orders.id', 'desc')
-    .limit(pageSize + 1)
+    .limit(PAGE_SIZE + 1)
     .execute();
   const page = splitPage(
     rows,
-    pageSize,
+    PAGE_SIZE,
     row => `${row.createdAt.getTime()}_${row.orderId}`,
   );
   return { orders: page.rows.map(mapRowToOrder), nextCursor: page.nextCursor };

@@ -1,3 +1,4 @@
+import { formatPercentage } from '../../core/amountText';
 import type { Order } from '../../core/api/orders';
 import { formatCents } from '../../core/money';
 import { PICKUP_ZONE_LABELS } from '../../core/pickupZone';
@@ -23,7 +24,7 @@ export function describePickupLocation({ restaurant }: Order): string {
 export function listAmountRows(
   order: Order,
 ): { label: string; amount: string }[] {
-  const taxPercent = Number((order.taxRate * 100).toFixed(4));
+  const taxPercent = formatPercentage(order.taxRate);
   const discountRow = {
     label: `Discount (${order.couponCode})`,
     amount: formatCents(-order.discountCents),
