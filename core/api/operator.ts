@@ -132,6 +132,7 @@ export type CouponPage = z.infer<typeof couponPageSchema>;
 
 export const auditQuerySchema = z.object({
   restaurantId: idSchema.optional(),
+  includeOrders: z.stringbool().default(true),
   cursor: z
     .string()
     .regex(/^\d{1,18}$/, 'That cursor is not valid.')
@@ -150,6 +151,7 @@ const auditEventSchema = z.object({
   subjectEmail: z.string().nullable(),
   restaurantName: z.string().nullable(),
   airportCode: z.string().nullable(),
+  timezone: z.string().nullable(),
   action: z.string(),
   summary: z.string(),
 });

@@ -7,7 +7,7 @@ const PAGE_SIZE = 50;
 /** Newest first. */
 export async function listAuditEvents(
   db: Database,
-  { restaurantId, cursor }: AuditQuery,
+  { restaurantId, includeOrders, cursor }: AuditQuery,
 ): Promise<AuditPage> {
   let selection = db
     .selectFrom('auditEvents')
@@ -23,6 +23,7 @@ export async function listAuditEvents(
       'subjects.email as subjectEmail',
       'restaurants.name as restaurantName',
       'airports.code as airportCode',
+      'timezone',
       'action',
       'summary',
     ])
@@ -30,6 +31,9 @@ export async function listAuditEvents(
     .limit(PAGE_SIZE + 1);
   if (restaurantId) {
     selection = selection.where('auditEvents.restaurantId', '=', restaurantId);
+  }
+  if (!includeOrders) {
+    selection = selection.where('action', 'not like', 'order.%');
   }
   if (cursor) {
     selection = selection.where('auditEvents.id', '<', cursor);

@@ -22,7 +22,11 @@ CREATE TABLE audit_events (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX audit_events_restaurant ON audit_events (restaurant_id, id);
-CREATE INDEX audit_events_actor ON audit_events (actor_user_id, id);
+CREATE INDEX audit_events_actor ON audit_events (actor_user_id);
+-- Order events outnumber all others, which would otherwise be slow to list by themselves.
+CREATE INDEX audit_events_without_orders ON audit_events (id) WHERE action NOT LIKE 'order.%';
+CREATE INDEX audit_events_restaurant_without_orders ON audit_events (restaurant_id, id)
+  WHERE action NOT LIKE 'order.%';
 CREATE INDEX audit_events_subject ON audit_events (subject_user_id) WHERE subject_user_id IS NOT NULL;
 
 CREATE TABLE coupons (

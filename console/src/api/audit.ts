@@ -1,11 +1,11 @@
-import type { AuditPage } from '../../../core/api/operator';
+import type { AuditPage, AuditQuery } from '../../../core/api/operator';
 import { createPagedQuery } from './paging';
 
-export function getAuditEventsQuery(restaurantId: string | undefined) {
+export function getAuditEventsQuery(params: AuditQuery) {
   return createPagedQuery({
     resourceKey: 'audit',
     path: '/operator/audit',
-    params: { restaurantId },
+    params,
     getItems: (page: AuditPage) => page.events,
   });
 }

@@ -6,23 +6,25 @@ import type { RestaurantSummary } from '../../../../core/api/staff';
 import { formatDateTime } from '../../../../core/time';
 import { getAuditEventsQuery } from '../../api/audit';
 import Button from '../../components/Button';
+import CheckboxField from '../../components/CheckboxField';
 import DataTable, { type TableColumn } from '../../components/DataTable';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import RestaurantPickerDialog from '../../components/RestaurantPickerDialog';
+import Row from '../../components/Row';
 import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
 
 const COLUMNS: TableColumn<AuditEvent>[] = [
   {
     header: 'Who and when',
-    renderCell: ({ isAutomatic, actorEmail, createdAt }) => (
+    renderCell: ({ isAutomatic, actorEmail, createdAt, timezone }) => (
       <>
         <strong>
           {isAutomatic ? 'Preboard' : actorEmail ?? 'Deleted account'}
         </strong>
         <small>
-          <time>{formatDateTime(createdAt, LOCAL_TIMEZONE)}</time>
+          <time>{formatDateTime(createdAt, timezone ?? LOCAL_TIMEZONE)}</time>
         </small>
       </>
     ),
@@ -46,27 +48,37 @@ const COLUMNS: TableColumn<AuditEvent>[] = [
 export default function ActivityPage() {
   const [restaurant, setRestaurant] = useState<RestaurantSummary | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const eventsQuery = useInfiniteQuery(getAuditEventsQuery(restaurant?.id));
+  const [includeOrders, setIncludeOrders] = useState(false);
+  const eventsQuery = useInfiniteQuery(
+    getAuditEventsQuery({ restaurantId: restaurant?.id, includeOrders }),
+  );
 
   return (
     <Page
       title="Activity"
       description="Who changed what, newest first."
       actions={
-        restaurant ? (
-          <Button
-            variant="tinted"
-            icon={close}
-            aria-label={`Clear filter: ${restaurant.name}`}
-            onClick={() => setRestaurant(null)}
-          >
-            {restaurant.name}
-          </Button>
-        ) : (
-          <Button icon={funnelOutline} onClick={() => setIsPickerOpen(true)}>
-            Filter by restaurant
-          </Button>
-        )
+        <Row gap={20}>
+          <CheckboxField
+            label="Include orders"
+            checked={includeOrders}
+            onChange={event => setIncludeOrders(event.target.checked)}
+          />
+          {restaurant ? (
+            <Button
+              variant="tinted"
+              icon={close}
+              aria-label={`Clear filter: ${restaurant.name}`}
+              onClick={() => setRestaurant(null)}
+            >
+              {restaurant.name}
+            </Button>
+          ) : (
+            <Button icon={funnelOutline} onClick={() => setIsPickerOpen(true)}>
+              Filter by restaurant
+            </Button>
+          )}
+        </Row>
       }
     >
       <PagedList
