@@ -68,8 +68,9 @@ client.interceptors.response.use(
     if (!serverTime) {
       throw createUnreachableError();
     }
-    // Public routes may come from the HTTP cache, with an old timestamp.
-    if (response.config.url?.startsWith('/partner/')) {
+    // The timestamp is old when a public route comes from the HTTP cache, or a write waits on the processor.
+    const { method, url } = response.config;
+    if (method === 'get' && url?.startsWith('/partner/')) {
       setServerTime(serverTime);
     }
     return response;

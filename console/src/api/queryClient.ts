@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../session/sessionStore';
 import { ApiError } from './client';
 
@@ -9,6 +9,9 @@ function isClientError(error: Error): boolean {
     error instanceof ApiError && error.status !== null && error.status < 500
   );
 }
+
+// With the default timer, a second quick tap can run before the first one's pending state has rendered.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -25,7 +25,14 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** A modal that is open while it is mounted. Focus starts in its first field and returns to the opener. */
+/** On a touch screen, focusing a field would cover half the dialog with the keyboard. */
+function getInitialFocusTarget(dialog: HTMLDialogElement): HTMLElement {
+  const firstField = dialog.querySelector<HTMLElement>(FIRST_FIELD_SELECTOR);
+  const isTouchScreen = window.matchMedia('(pointer: coarse)').matches;
+  return firstField && !isTouchScreen ? firstField : dialog;
+}
+
+/** A modal that is open while it is mounted. On closing, focus returns to the opener. */
 export default function Dialog({
   title,
   description,
@@ -43,7 +50,7 @@ export default function Dialog({
       return;
     }
     dialog.showModal();
-    (dialog.querySelector<HTMLElement>(FIRST_FIELD_SELECTOR) ?? dialog).focus();
+    getInitialFocusTarget(dialog).focus();
     pushDialog(dialog);
     return () => {
       dialog.close();

@@ -43,7 +43,7 @@ textarea.control {
 }
 
 .control:focus-visible {
-  outline: 2px solid var(--brand-fill);
+  outline: 2px solid var(--heading);
   outline-offset: -1px;
 }
 

@@ -24,6 +24,7 @@
 .emptyHint {
   max-width: 400px;
   margin: 8px 0 20px;
+  text-wrap: balance;
   color: var(--secondary);
 }
 

@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+const STORAGE_KEY = 'preboard.console.session';
+
 interface StaffSession {
   token: string;
   email: string;
@@ -20,9 +22,16 @@ export const useSessionStore = create<SessionState>()(
       hasExpired: false,
       lastRestaurantId: null,
     }),
-    { name: 'preboard.console.session', version: 1 },
+    { name: STORAGE_KEY, version: 1 },
   ),
 );
+
+// Signing in or out in one tab applies to the others.
+window.addEventListener('storage', ({ key }) => {
+  if (key === STORAGE_KEY) {
+    void useSessionStore.persist.rehydrate();
+  }
+});
 
 export function startSession(session: StaffSession): void {
   useSessionStore.setState({ session, hasExpired: false });

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useParams } from 'react-router';
 import type { Airport } from '../../../../core/api/airports';
 import { airportsQuery, useUpdateAirport } from '../../api/airports';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailList from '../../components/DetailList';
 import Page from '../../components/Page';
 import PendingPage from '../../components/PendingPage';
+import Row from '../../components/Row';
 import Switch from '../../components/Switch';
 import { showErrorToast } from '../../components/toasts';
 import PlanUpload from '../../plans/PlanUpload';
@@ -69,7 +71,13 @@ function AirportDetails({ airport }: { airport: Airport }) {
       <Card>
         <DetailList
           details={{
-            Terminals: airport.terminals.join(', '),
+            Terminals: (
+              <Row gap={4}>
+                {airport.terminals.map(terminal => (
+                  <Badge key={terminal}>{terminal}</Badge>
+                ))}
+              </Row>
+            ),
             'Time zone': airport.timezone,
             Coordinates: `${airport.lat}, ${airport.lng}`,
           }}

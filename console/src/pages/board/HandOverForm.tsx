@@ -1,4 +1,4 @@
-import { scanOutline } from 'ionicons/icons';
+import { qrCodeOutline } from 'ionicons/icons';
 import { type SyntheticEvent, useEffect, useRef, useState } from 'react';
 import type { Order } from '../../../../core/api/orders';
 import { OPEN_STATUSES } from '../../../../core/orderStatus';
@@ -88,7 +88,7 @@ export default function HandOverForm({ onOrderFound }: HandOverFormProps) {
       <Button type="submit">Find</Button>
       <IconButton
         variant="secondary"
-        icon={scanOutline}
+        icon={qrCodeOutline}
         label="Scan with the camera"
         onClick={() => setIsScannerOpen(true)}
       />

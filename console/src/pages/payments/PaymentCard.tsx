@@ -52,14 +52,16 @@ export default function PaymentCard({
       actions={
         <>
           <Button onClick={() => setIsResolving(true)}>Mark resolved</Button>
-          <Button
-            variant="primary"
-            icon={refreshOutline}
-            isLoading={retry.isPending}
-            onClick={retryPayment}
-          >
-            Retry now
-          </Button>
+          {nextAttemptAt && (
+            <Button
+              variant="primary"
+              icon={refreshOutline}
+              isLoading={retry.isPending}
+              onClick={retryPayment}
+            >
+              Retry now
+            </Button>
+          )}
         </>
       }
     >
