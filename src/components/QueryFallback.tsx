@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage, isOfflineError } from '../api/ApiError';
 import EmptyState from './EmptyState';
 import SkeletonList from './SkeletonList';
@@ -19,11 +20,17 @@ export default function QueryFallback({
   }
   const isOffline = isOfflineError(query.error);
   return (
-    <EmptyState
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={isOffline ? 'No connection' : "That didn't load"}
-      message={getErrorMessage(query.error)}
-      action={{ label: 'Try again', onPress: () => query.refetch() }}
-    />
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        title={isOffline ? 'No connection' : "That didn't load"}
+        message={getErrorMessage(query.error)}
+        action={{ label: 'Try again', onPress: () => query.refetch() }}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

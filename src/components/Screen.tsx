@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
 import { colors, spacing } from '../theme';
 import OfflineBanner from './OfflineBanner';
 import ScrollContent from './ScrollContent';
@@ -33,6 +34,7 @@ export default function Screen({
   contentStyle,
   children,
 }: ScreenProps) {
+  const keyboardScrollProps = useRevealFocusedInput();
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
@@ -43,6 +45,7 @@ export default function Screen({
       {Boolean(header) && <OfflineBanner />}
       {scroll ? (
         <ScrollContent
+          {...keyboardScrollProps}
           refreshControl={refreshControl}
           contentContainerStyle={[
             Boolean(footer) && styles.aboveFooter,

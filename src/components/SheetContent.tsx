@@ -1,11 +1,28 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, MIN_TARGET_SIZE, radii, spacing } from '../theme';
+import { colors, MIN_TARGET_SIZE, radii, shadows, spacing } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ScreenFooter from './ScreenFooter';
+
+const TITLE_BAR_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.md;
 
 export interface SheetContentProps {
   title: string;
@@ -14,6 +31,7 @@ export interface SheetContentProps {
   cover?: ReactNode;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
+  /** Put a text field last: the sheet scrolls to its end when the keyboard opens. */
   children?: ReactNode;
 }
 
@@ -26,27 +44,71 @@ export default function SheetContent({
   children,
 }: SheetContentProps) {
   const safeArea = useSafeAreaInsets();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const coverHeight = useRef(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = spacing.lg + (footer ? footerHeight : safeArea.bottom);
+  const [isTitlePinned, setIsTitlePinned] = useState(false);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const handleScroll = useCallback(
+    (event: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const pinOffset = Math.max(
+        coverHeight.current - MIN_TARGET_SIZE,
+        spacing.sm,
+      );
+      setIsTitlePinned(event.nativeEvent.contentOffset.y > pinOffset);
+    },
+    [],
+  );
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={styles.dialog}
+    >
+      {isTitlePinned && (
+        <View aria-hidden style={styles.titleBar}>
+          <AppText variant="subheading" numberOfLines={1}>
+            {title}
+          </AppText>
+        </View>
+      )}
       <IconButton
         icon="close"
         label="Close"
-        variant={cover ? 'raised' : 'filled'}
+        variant={cover && !isTitlePinned ? 'raised' : 'filled'}
         onPress={onClose}
         style={styles.closeButton}
       />
       <BottomSheetScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
+        onScroll={handleScroll}
       >
         {cover}
-        <View style={styles.content}>
+        <View
+          onLayout={event => {
+            coverHeight.current = event.nativeEvent.layout.y;
+          }}
+          style={[
+            styles.content,
+            {
+              paddingBottom:
+                spacing.lg + (footer ? footerHeight : safeArea.bottom),
+            },
+          ]}
+        >
           <AppText
             role="heading"
-            aria-level={2}
             variant="title"
             style={!cover && styles.titleBesideCloseButton}
           >
@@ -75,6 +137,19 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+  },
+  titleBar: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    zIndex: 1,
+    justifyContent: 'center',
+    minHeight: TITLE_BAR_HEIGHT,
+    paddingLeft: spacing.gutter,
+    paddingRight: TITLE_BAR_HEIGHT,
+    backgroundColor: colors.surface,
+    ...shadows.card,
   },
   closeButton: {
     position: 'absolute',

@@ -6,6 +6,8 @@ import Skeleton from './Skeleton';
 interface SkeletonListProps {
   rowCount?: number;
   imageSize?: number;
+  /** Full-width pictures, as on restaurant cards, instead of thumbnails. */
+  hasCovers?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -13,6 +15,7 @@ interface SkeletonListProps {
 export default function SkeletonList({
   rowCount = 4,
   imageSize = 64,
+  hasCovers = false,
   style,
 }: SkeletonListProps) {
   return (
@@ -23,10 +26,10 @@ export default function SkeletonList({
       style={[styles.list, style]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} style={styles.row}>
+        <Card key={index} style={!hasCovers && styles.row}>
           <Skeleton
-            width={imageSize}
-            height={imageSize}
+            width={hasCovers ? '100%' : imageSize}
+            height={hasCovers ? 120 : imageSize}
             radius={radii.section}
           />
           <View style={styles.lines}>
@@ -48,5 +51,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  lines: { flex: 1, gap: spacing.sm },
+  lines: { flexGrow: 1, gap: spacing.sm },
 });

@@ -69,6 +69,7 @@ export default function TabBar({
                 color={isSelected ? 'brandText' : 'secondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={styles.label}
               >
                 {name}
               </AppText>
@@ -96,5 +97,13 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  // The minimum keeps the tabs equally wide until large text needs more.
+  label: { minWidth: 56, textAlign: 'center' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+  },
 });

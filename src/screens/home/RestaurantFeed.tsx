@@ -13,6 +13,7 @@ import QueryFallback from '../../components/QueryFallback';
 import RestaurantCard from '../../components/RestaurantCard';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import SkeletonList from '../../components/SkeletonList';
 import StatusBarBackground from '../../components/StatusBarBackground';
 import { useFilteredRestaurants } from '../../hooks/useFilteredRestaurants';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -33,7 +34,12 @@ function EmptyFeed({
   query,
 }: Pick<ReturnType<typeof useFilteredRestaurants>, 'query'>) {
   if (!query.data) {
-    return <QueryFallback query={query} />;
+    return (
+      <QueryFallback
+        query={query}
+        placeholder={<SkeletonList hasCovers rowCount={2} />}
+      />
+    );
   }
   if (query.data.length === 0) {
     return (

@@ -17,7 +17,7 @@ export default function SearchBar({ isOutlined = false }) {
       >
         <Icon name="search" color="brand" />
         <AppText color="secondary" numberOfLines={1} style={styles.search}>
-          Search for food
+          Search food
         </AppText>
       </Touchable>
       <Touchable onPress={() => navigation.navigate('Map')} style={buttonStyle}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MenuItem } from '../../../core/api/menus';
 import { ALLERGEN_LABELS, DIETARY_TAG_LABELS } from '../../../core/dietary';
@@ -19,33 +20,44 @@ function describeAllergens(allergens: MenuItem['allergens']): string {
   return `Contains ${names.join(', ')}.`;
 }
 
-export default function ItemFacts({ item }: { item: MenuItem }) {
+interface ItemFactsProps {
+  item: MenuItem;
+  /** Shown beside the price. */
+  quantityControl: ReactNode;
+}
+
+export default function ItemFacts({ item, quantityControl }: ItemFactsProps) {
   return (
     <View style={styles.facts}>
-      <View style={styles.priceRow}>
-        <AppText variant="subheading" style={styles.price}>
-          {formatCents(item.priceCents)}
-        </AppText>
-        {item.dietaryTags.map(tag => (
-          <Badge key={tag} label={DIETARY_TAG_LABELS[tag]} tone="success" />
-        ))}
-      </View>
+      {item.dietaryTags.length > 0 && (
+        <View style={styles.row}>
+          {item.dietaryTags.map(tag => (
+            <Badge key={tag} label={DIETARY_TAG_LABELS[tag]} tone="success" />
+          ))}
+        </View>
+      )}
       {item.description !== '' && <AppText>{item.description}</AppText>}
       <AppText color="secondary">
         <AppText variant="label">Allergens: </AppText>
         {describeAllergens(item.allergens)}
       </AppText>
+      <View style={styles.row}>
+        <AppText variant="title" style={styles.price}>
+          {formatCents(item.priceCents)}
+        </AppText>
+        {quantityControl}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.sm, marginTop: -spacing.sm, marginBottom: spacing.xs },
-  priceRow: {
+  facts: { gap: spacing.sm, marginTop: -spacing.xs },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
   },
-  price: { marginRight: spacing.xs },
+  price: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { MenuItem } from '../../../core/api/menus';
 import type { OrderLine } from '../../../core/api/orders';
 import { MAX_ITEM_NOTE_LENGTH } from '../../../core/limits';
@@ -14,7 +14,6 @@ import RemoteImage from '../../components/RemoteImage';
 import SheetContent from '../../components/SheetContent';
 import SheetModal from '../../components/SheetModal';
 import SheetTextField from '../../components/SheetTextField';
-import { spacing } from '../../theme';
 import ItemFacts from './ItemFacts';
 import ModifierGroupField from './ModifierGroupField';
 import { countSelectedOptions, listAvailableOptions } from './optionSelection';
@@ -67,20 +66,13 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
           {`Still to choose: ${incompleteGroupNames.join(', ')}`}
         </AppText>
       )}
-      <View style={styles.actions}>
-        <QuantityStepper
-          itemName={item.name}
-          quantity={quantity}
-          onChange={setQuantity}
-        />
-        <Button
-          label={editedLine ? 'Update item' : 'Add to cart'}
-          detail={formatCents(calculateUnitCents(item, options) * quantity)}
-          disabled={!line.ok}
-          onPress={submitLine}
-          style={styles.submitButton}
-        />
-      </View>
+
+      <Button
+        label={editedLine ? 'Update item' : 'Add to cart'}
+        detail={formatCents(calculateUnitCents(item, options) * quantity)}
+        disabled={!line.ok}
+        onPress={submitLine}
+      />
     </>
   );
 
@@ -95,7 +87,18 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
       footer={footer}
       onClose={onClose}
     >
-      <ItemFacts item={item} />
+      <ItemFacts
+        item={item}
+        quantityControl={
+          !item.soldOut && (
+            <QuantityStepper
+              itemName={item.name}
+              quantity={quantity}
+              onChange={setQuantity}
+            />
+          )
+        }
+      />
       {!item.soldOut && (
         <>
           {groups.map(group => (
@@ -131,11 +134,4 @@ export default function ItemSheet(props: ItemSheetProps) {
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  submitButton: { flexGrow: 1 },
 });

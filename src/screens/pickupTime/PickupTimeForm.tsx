@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Restaurant } from '../../../core/api/restaurants';
 import { formatDayAndTime, formatZoneLabel } from '../../../core/time';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -61,12 +62,17 @@ export default function PickupTimeForm({
           {selectedSlot === null ? (
             <Button disabled label="Choose a time" />
           ) : (
-            <Button
-              label={`Confirm ${formatDayAndTime(selectedSlot, timezone)}`}
-              loading={isSaving}
-              disabled={isDisabled}
-              onPress={() => onConfirm(new Date(selectedSlot).toISOString())}
-            />
+            <>
+              <AppText role="status" variant="label" align="center">
+                {formatDayAndTime(selectedSlot, timezone)}
+              </AppText>
+              <Button
+                label="Confirm pickup time"
+                loading={isSaving}
+                disabled={isDisabled}
+                onPress={() => onConfirm(new Date(selectedSlot).toISOString())}
+              />
+            </>
           )}
         </ScreenFooter>
       }

@@ -38,11 +38,19 @@ function SlotButton({
         isSelected && styles.selected,
       ]}
     >
-      <AppText variant="label" color={isSelected ? 'onFill' : 'heading'}>
+      <AppText
+        align="center"
+        variant="label"
+        color={isSelected ? 'onFill' : 'heading'}
+      >
         {showsZone ? timeWithZone : formatClockTime(slot, timezone)}
       </AppText>
       {isTooLate && (
-        <AppText variant="caption" color={isSelected ? 'onFill' : 'errorText'}>
+        <AppText
+          align="center"
+          variant="caption"
+          color={isSelected ? 'onFill' : 'errorText'}
+        >
           Too late
         </AppText>
       )}
@@ -53,14 +61,14 @@ function SlotButton({
 export default memo(SlotButton);
 
 const styles = StyleSheet.create({
-  // Three columns, or fewer when large text widens the buttons.
   slot: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '31.3%',
     minHeight: 48,
+    width: '31.3%',
     margin: '1%',
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.section,

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import RemoteImage from '../../components/RemoteImage';
 import SectionTitle from '../../components/SectionTitle';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 const MAX_SUGGESTIONS = 16;
 
@@ -34,10 +34,8 @@ export default function CuisineSuggestions({
               onPress={() => onSelect(cuisine)}
               style={styles.suggestion}
             >
-              <RemoteImage path={imageUrl} style={styles.image} />
-              <AppText variant="label" style={styles.label}>
-                {cuisine}
-              </AppText>
+              <RemoteImage path={imageUrl} width={480} style={styles.image} />
+              <AppText variant="label">{cuisine}</AppText>
             </Touchable>
           ))}
       </View>
@@ -47,17 +45,12 @@ export default function CuisineSuggestions({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, padding: spacing.gutter },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  suggestion: {
+  suggestions: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-    padding: spacing.xs,
-    paddingRight: spacing.lg,
-    borderRadius: radii.round,
-    backgroundColor: colors.page,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.lg,
   },
-  image: { width: 44, height: 44, borderRadius: radii.round },
-  label: { flexShrink: 1 },
+  suggestion: { width: '48%', gap: 6 },
+  image: { aspectRatio: 2, borderRadius: radii.section },
 });

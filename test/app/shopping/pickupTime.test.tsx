@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildFakeOrder } from '../../../dev/app/fakeApiData';
+import { getSampleMenu } from '../../../dev/sampleData';
+import { fillCart } from '../support/cart';
+import { pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+const PICKER_PATH = `pickup-time/${
+  getSampleMenu('Runway Burger').restaurant.id
+}`;
+
+async function selectSlot(label: string) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+async function renderReschedule() {
+  const order = buildFakeOrder({ status: 'accepted' });
+  const app = await renderApp({
+    path: `${PICKER_PATH}?orderId=${order.id}`,
+    isSignedIn: true,
+    prepare({ controls }) {
+      controls.data.orders = [order];
+    },
+  });
+  return { ...app, order };
+}
+
+test("the date field selects a day by the airport's calendar", async () => {
+  await renderApp({ path: PICKER_PATH });
+
+  fireEvent(
+    await screen.findByLabelText('Pickup day'),
+    'change',
+    Date.parse('2027-01-15T03:00:00Z'),
+  );
+  await selectSlot('5:30 AM EST');
+
+  expect(screen.getByText('Thu, Jan 14, 5:30 AM EST')).toBeOnTheScreen();
+});
+
+test('slots that the server omits as full are not offered', async () => {
+  await renderApp({
+    path: PICKER_PATH,
+    prepare: ({ api }) =>
+      jest
+        .spyOn(api.restaurants, 'getPickupSlots')
+        .mockResolvedValue({ asap: false, slots: ['2027-01-12T14:00:00Z'] }),
+  });
+
+  await screen.findByLabelText('9:00 AM EST');
+  expect(screen.getAllByLabelText(/[AP]M EST/).length).toBe(1);
+});
+
+test("the cart's pickup time can be set offline", async () => {
+  const { setOffline } = await renderApp({
+    path: 'cart',
+    prepare: () => fillCart(),
+  });
+  await screen.findByLabelText('Edit Classic Burger');
+  await setOffline(true);
+
+  await pressControl('radio', /Schedule/);
+  await selectSlot('3:00 PM EST');
+  await pressButton(/^Confirm/);
+
+  expect(await screen.findByText('Mon, Jan 11, 3:00 PM EST')).toBeOnTheScreen();
+});
+
+test("confirming a slot moves an order's pickup", async () => {
+  const { controls } = await renderReschedule();
+  await selectSlot('3:00 PM EST');
+
+  await pressButton(/^Confirm/);
+
+  await screen.findByText(/^Pickup moved to/);
+  expect(controls.data.orders[0].pickupAt).toBe('2027-01-11T20:00:00.000Z');
+});
+
+test('rescheduling is disabled once the kitchen starts', async () => {
+  const { controls, order } = await renderReschedule();
+  await selectSlot('3:00 PM EST');
+
+  await act(async () =>
+    controls.updateOrder(order.id, { status: 'preparing' }),
+  );
+
+  await screen.findByText(/can no longer be changed/);
+  expect(screen.getByRole('button', { name: /^Confirm/ })).toBeDisabled();
+});
