@@ -77,7 +77,7 @@ export function createFakeCatalogApi({
       getPlan: createEndpoint(() => {
         throw new ApiError('not_found', 'This airport has no plan.', 404);
       }),
-      getPlanOverlayUrl: (airportId, version, level) =>
+      buildOverlayUrl: (airportId, version, level) =>
         `fake://plans/${airportId}/${version}/${level}`,
     },
   };

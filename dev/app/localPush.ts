@@ -1,7 +1,14 @@
 import { showFlash } from '../../src/components/FlashMessageHost';
+import type { PermissionStatus } from '../../src/services/permission';
 import type { NotificationContent, PushService } from '../../src/services/push';
+import { createPersistedStore } from '../../src/storage/persistedStore';
 
-/** A PushService that needs no system permission: it shows each notification as a flash message. */
+const usePermissionStore = createPersistedStore<{ status: PermissionStatus }>(
+  () => ({ status: 'undetermined' }),
+  { name: 'localPushPermission', version: 1 },
+);
+
+/** A PushService that grants every permission request and shows each notification as a flash message. */
 export function createLocalPush(): PushService {
   const tapListeners = new Set<(orderId: string) => void>();
 
@@ -17,8 +24,11 @@ export function createLocalPush(): PushService {
   }
 
   return {
-    getPermission: async () => 'granted',
-    requestPermission: async () => 'granted',
+    getPermission: async () => usePermissionStore.getState().status,
+    async requestPermission() {
+      usePermissionStore.setState({ status: 'granted' });
+      return 'granted';
+    },
     registerDevice: async () => {},
     onReady: (orderId, content) =>
       showNotification('success', orderId, content),

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 2,
     borderColor: colors.border,
-    borderRadius: radii.card,
+    borderRadius: radii.section,
   },
   filled: {
     borderColor: colors.brandBorder,

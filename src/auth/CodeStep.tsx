@@ -86,7 +86,7 @@ export default function CodeStep({ email, onSignedIn }: CodeStepProps) {
     >
       <View style={styles.introduction}>
         <AppText role="heading" aria-level={2} variant="display">
-          Check your e-mail
+          Check your inbox
         </AppText>
         <AppText color="secondary">
           Enter the code we sent to{' '}
@@ -111,7 +111,7 @@ export default function CodeStep({ email, onSignedIn }: CodeStepProps) {
       <Button
         label={
           resendSeconds > 0
-            ? `Send a new code in ${resendSeconds} s`
+            ? `New code in ${resendSeconds} s`
             : 'Send a new code'
         }
         variant="text"

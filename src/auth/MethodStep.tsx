@@ -118,7 +118,7 @@ export default function MethodStep({
         control={form.control}
         name="email"
         label="E-mail address"
-        hint="New here? This creates your account. No password needed."
+        hint="New here? This also creates your account."
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"

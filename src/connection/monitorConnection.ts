@@ -24,7 +24,7 @@ export function monitorConnection({
 
   async function probeServer(): Promise<void> {
     const { isOffline } = useConnectionStore.getState();
-    if (!isOffline || isProbing) {
+    if (!isOffline || isProbing || !focusManager.isFocused()) {
       return;
     }
     isProbing = true;

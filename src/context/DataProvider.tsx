@@ -21,6 +21,10 @@ async function restoreDeviceData(
     cache.restoreQueries(),
     hydrateStores(),
   ]);
+  // An interrupted sign-out or a restored backup can leave user data without a token.
+  if (!api.getToken()) {
+    await cache.clearUserQueries().catch(() => {});
+  }
 }
 
 /** Provides the query cache and the session. Renders its children once the device's data is restored. */

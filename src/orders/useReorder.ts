@@ -9,8 +9,10 @@ import {
   suggestReorderPickup,
   type ReorderPlan,
 } from '../../core/reorder';
+import { formatDayAndTime } from '../../core/time';
 import { isOfflineError } from '../api/ApiError';
 import { requestConfirmation } from '../components/ConfirmDialog';
+import { showFlash } from '../components/FlashMessageHost';
 import { showErrorFlash } from '../components/showErrorFlash';
 import { useIsOffline } from '../connection/connectionState';
 import { getNow } from '../connection/serverClock';
@@ -108,6 +110,11 @@ export function useReorder(destination: 'Cart' | 'Checkout') {
     if (replace || !isSameRestaurant) {
       setCartNote(order.note ?? '');
       setCartPickupAt(pickupAt);
+    }
+    // An Order again card shows this time before the tap; a Reorder button does not.
+    if (pickupAt && !replace && !isSameRestaurant) {
+      const time = formatDayAndTime(pickupAt, restaurant.timezone);
+      showFlash(`Pickup is set for ${time}`, 'info');
     }
     const notice = describePlanChanges(plan);
     setCartNotice(notice);

@@ -74,7 +74,7 @@ export function storeOrder(queryClient: QueryClient, received: Order): Order {
   // A status change can reserve, use or release the first-order coupon.
   if (previous?.status !== order.status) {
     void queryClient.invalidateQueries({ queryKey: queryKeys.account });
-    void queryClient.invalidateQueries({ queryKey: queryKeys.allOffers });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.userOffers });
   }
   return order;
 }

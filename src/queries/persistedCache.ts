@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import type { QueryClient } from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
+import {
+  hashKey,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import type { OrderPage } from '../../core/api/orders';
 import { DAY_MS } from '../../core/time';
 import {
   createBoundedStorage,
@@ -13,6 +21,20 @@ import { queryKeys } from './queryKeys';
 const CACHE_VERSION = '1';
 const KEY_PREFIX = 'preboard.cache.';
 const MAX_AGE_MS = 90 * DAY_MS;
+const MAX_HISTORY_PAGE_COUNT = 5;
+
+/** Keeps the newest pages of the order history, which would otherwise outgrow its scope. */
+function truncateHistory(query: PersistedQuery): PersistedQuery {
+  if (query.queryHash !== hashKey(queryKeys.pastOrders)) {
+    return query;
+  }
+  const { pages, pageParams } = query.state.data as InfiniteData<OrderPage>;
+  const data = {
+    pages: pages.slice(0, MAX_HISTORY_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_HISTORY_PAGE_COUNT),
+  };
+  return { ...query, state: { ...query.state, data } };
+}
 
 function createScopePersister(scope: string, maxLength: number) {
   const prefix = KEY_PREFIX + scope;
@@ -21,7 +43,7 @@ function createScopePersister(scope: string, maxLength: number) {
     storage: createBoundedStorage(prefix, maxLength),
     buster: CACHE_VERSION,
     maxAge: MAX_AGE_MS,
-    serialize: encodeStoredValue,
+    serialize: query => encodeStoredValue(truncateHistory(query)),
     deserialize: decodeStoredValue,
   });
 }

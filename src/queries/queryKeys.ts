@@ -27,10 +27,10 @@ export const queryKeys = {
   order: (orderId?: string) => ['user', 'order', orderId],
   favorites: ['user', 'favorites'],
   passkeys: ['user', 'passkeys'],
-  allOffers: ['user', 'offers'],
+  userOffers: ['user', 'offers'],
   offers: (airportId: string | undefined, isSignedIn: boolean) => [
-    'user',
+    isSignedIn ? 'user' : 'catalog',
     'offers',
-    { airportId, isSignedIn },
+    airportId,
   ],
 } as const;

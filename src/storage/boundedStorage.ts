@@ -8,7 +8,7 @@ export async function listStorageKeys(keyPrefix: string): Promise<string[]> {
 /**
  * The AsyncStorage entries under `keyPrefix`, limited to `maxLength` characters
  * in total. The least recently written entries are evicted first. Call
- * `entries` once before writing, so that existing entries are counted.
+ * `entries` once before writing, so that existing entries count as the oldest.
  */
 export function createBoundedStorage(keyPrefix: string, maxLength: number) {
   // A Map iterates in insertion order, which is the eviction order.

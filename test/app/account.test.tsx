@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressButton } from './support/interactions';
 import { getCurrentRouteName, renderApp } from './support/renderApp';
-import { renderWithOrder } from './support/renderWithOrder';
+import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
 
 function renderProfile() {
   return renderApp({ path: 'account/profile', isSignedIn: true });
@@ -83,6 +83,17 @@ describe('sign-out', () => {
     expect(await readDeviceStorage()).not.toContain(order.id);
     expect(services.secureStorage.deleteToken).toHaveBeenCalled();
     expect(services.receiptFiles.deleteAllFiles).toHaveBeenCalled();
+  });
+
+  test('is completed at launch if only the token was removed', async () => {
+    const { order, services } = await renderWithOrder({}, { path: 'account' });
+    await screen.findByLabelText(/^Track order/);
+
+    services.secureStorage.readToken.mockResolvedValue(null);
+    relaunchApp(services);
+
+    await screen.findByText('Your Preboard account');
+    expect(await readDeviceStorage()).not.toContain(order.id);
   });
 
   test('discards a response that arrives afterwards', async () => {

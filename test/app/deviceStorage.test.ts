@@ -1,4 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { createPersistedCache } from '../../src/queries/persistedCache';
+import { createQueryClient } from '../../src/queries/queryClient';
+import { queryKeys } from '../../src/queries/queryKeys';
 import { createBoundedStorage } from '../../src/storage/boundedStorage';
 import {
   createPersistedStore,
@@ -34,6 +38,23 @@ describe('createPersistedStore', () => {
     INTACT_ENTRY.replace('"count":5', '"count":"x"'),
   ])('starts from the initial state when the entry is %p', async storedText => {
     expect(await loadCount(storedText)).toBe(0);
+  });
+});
+
+test('the cache stores only the newest five pages of history', async () => {
+  const pages = [1, 2, 3, 4, 5, 6, 7];
+  const firstClient = createQueryClient();
+  createPersistedCache(firstClient).persistUpdates();
+  firstClient.setQueryData(queryKeys.pastOrders, { pages, pageParams: pages });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).toHaveLength(1),
+  );
+
+  const secondClient = createQueryClient();
+  await createPersistedCache(secondClient).restoreQueries();
+
+  expect(secondClient.getQueryData(queryKeys.pastOrders)).toMatchObject({
+    pages: [1, 2, 3, 4, 5],
   });
 });
 

@@ -48,7 +48,7 @@ test('a wrong code shows the reason and empties the boxes', async () => {
 test('Back from the code step keeps the e-mail address', async () => {
   await renderApp({ path: 'sign-in' });
   await requestCode();
-  await screen.findByText('Check your e-mail');
+  await screen.findByText('Check your inbox');
 
   await pressButton('Back');
 

@@ -1,3 +1,5 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { setOrderStatus } from '../support/orders';
 import { expect } from './support/fixtures';
 import { getVisibleText } from './support/shopping';
@@ -19,6 +21,7 @@ test('check 9: marking a Placed order Ready sends a push and updates the stepper
   const order = await placeBurgerOrder(traveler);
   await openTracking(page, order);
   await expect(getCurrentStep(page)).toContainText('Placed');
+  await clickButton(page, 'Enable notifications');
 
   await setOrderStatus(operator, order, 'ready');
 
@@ -62,6 +65,39 @@ test('Ready is announced on Home and confirmed to the server', async ({
   await expect(
     page.getByRole('button', { name: /^Track order/ }),
   ).toContainText(order.pickupCode);
+});
+
+test('tracking polls every 20 s while the live channel is down', async ({
+  page,
+  traveler,
+  operator,
+}) => {
+  const order = await placeBurgerOrder(traveler);
+  await page.clock.install();
+  await page.routeWebSocket('**/live', socket => socket.close());
+  await openTracking(page, order);
+  await setOrderStatus(operator, order, 'ready');
+
+  await page.clock.fastForward(20_000);
+
+  await expect(getCurrentStep(page)).toContainText('Ready');
+});
+
+test('the QR code scans as the pickup code', async ({ page, traveler }) => {
+  const order = await placeBurgerOrder(traveler);
+  await openTracking(page, order);
+
+  const screenshot = await page
+    .getByRole('img', { name: 'QR code' })
+    .screenshot();
+
+  const { data, info } = await sharp(screenshot)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(
+    order.pickupCode,
+  );
 });
 
 test('cancelling says that the hold was released', async ({

@@ -7,6 +7,14 @@ import { usePushPermission } from '../../notification/usePushPermission';
 import { useUpdateAccount } from '../../queries/account';
 import { colors, spacing } from '../../theme';
 
+const SWITCH_COLORS = {
+  trackColor: { true: colors.brand, false: colors.secondary },
+  thumbColor: colors.surface,
+  ios_backgroundColor: colors.secondary,
+  // react-native-web applies thumbColor only while the switch is off.
+  activeThumbColor: colors.surface,
+};
+
 export default function NotificationSetting({ user }: { user: User }) {
   const { permission, requestPermission } = usePushPermission();
   const updateAccount = useUpdateAccount();
@@ -32,9 +40,7 @@ export default function NotificationSetting({ user }: { user: User }) {
             aria-label="Notifications"
             value={isEnabled}
             hitSlop={spacing.md}
-            trackColor={{ true: colors.brand, false: colors.secondary }}
-            ios_backgroundColor={colors.secondary}
-            thumbColor={colors.surface}
+            {...SWITCH_COLORS}
             onValueChange={changeSetting}
           />
         }

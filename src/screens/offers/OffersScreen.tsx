@@ -24,9 +24,9 @@ function OfferList() {
     return <QueryFallback query={query} />;
   }
   // A cached list may hold coupons that have expired since.
-  const coupons = query.data.filter(
-    coupon => now < Date.parse(coupon.expiresAt),
-  );
+  const coupons = query.data
+    .filter(coupon => now < Date.parse(coupon.expiresAt))
+    .sort((a, b) => Number(b.firstOrderOnly) - Number(a.firstOrderOnly));
   if (coupons.length === 0) {
     return (
       <ScrollContent refreshControl={refreshControl}>

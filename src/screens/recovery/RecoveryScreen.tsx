@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import Logo from '../../components/Logo';
 import { deletePersistedQueries } from '../../queries/persistedCache';
 import { colors, spacing } from '../../theme';
 
@@ -26,6 +27,12 @@ export default function RecoveryScreen({ onRestart }: { onRestart(): void }) {
         },
       ]}
     >
+      <View style={styles.brand}>
+        <Logo size={32} />
+        <AppText role="heading" variant="heading">
+          Preboard
+        </AppText>
+      </View>
       <EmptyState
         icon="construct-outline"
         title="Something went wrong"
@@ -46,6 +53,12 @@ export default function RecoveryScreen({ onRestart }: { onRestart(): void }) {
 }
 
 const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
   screen: { backgroundColor: colors.surface },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Order } from '../../../core/api/orders';
 import { canReschedule } from '../../../core/orderStatus';
 import { formatDayAndTime } from '../../../core/time';
@@ -8,6 +8,9 @@ import Button from '../../components/Button';
 import { useIsOffline } from '../../connection/connectionState';
 import { colors, fonts, radii, shadows, spacing } from '../../theme';
 import QrCode from './QrCode';
+
+/** Below this window width, the code and the QR code shrink to share one row. */
+const REGULAR_MIN_WIDTH = 375;
 
 function PassField({ label, value }: { label: string; value: string }) {
   return (
@@ -22,6 +25,7 @@ function PassField({ label, value }: { label: string; value: string }) {
 export default function PickupPass({ order }: { order: Order }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
   const isReady = order.status === 'ready';
 
   return (
@@ -38,7 +42,7 @@ export default function PickupPass({ order }: { order: Order }) {
             aria-label={`Pickup code ${[...order.pickupCode].join(' ')}`}
             maxFontSizeMultiplier={1.5}
             color="onFill"
-            style={styles.code}
+            style={[styles.code, isCompact && styles.compactCode]}
           >
             {order.pickupCode}
           </AppText>
@@ -46,7 +50,11 @@ export default function PickupPass({ order }: { order: Order }) {
             Show it at the counter
           </AppText>
         </View>
-        <QrCode text={order.pickupCode} label="QR code for pickup" size={116} />
+        <QrCode
+          text={order.pickupCode}
+          label="QR code for pickup"
+          size={isCompact ? 96 : 116}
+        />
       </View>
       <View style={styles.bottom}>
         <PassField
@@ -99,10 +107,11 @@ const styles = StyleSheet.create({
   readyTop: { backgroundColor: colors.successText },
   code: {
     fontFamily: fonts.extraBold,
-    fontSize: 34,
-    lineHeight: 44,
+    fontSize: 32,
+    lineHeight: 42,
     letterSpacing: 1,
   },
+  compactCode: { fontSize: 26, lineHeight: 36 },
   bottom: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,5 +121,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  field: { flexShrink: 1, gap: 2 },
+  field: { flexGrow: 1, flexBasis: 150, gap: 2 },
 });
