@@ -24,6 +24,9 @@ export function readDevEnvironment() {
 
 /** Prepares the database, and returns the path of the payment stand-in's ledger for it. */
 export async function prepareDevState(databaseUrl: string): Promise<string> {
+  console.log(
+    'Preparing the database. The first run also draws the sample pictures.',
+  );
   const { wasEmpty } = await prepareDevDatabase(databaseUrl);
   const databaseName = new URL(databaseUrl).pathname.slice(1);
   const paymentStatePath = path.join(

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { APP_BASE_PATH, CONSOLE_BASE_PATH } from '../core/links';
+import { importVite } from '../scripts/importVite';
 import {
   prepareDevState,
   readDevEnvironment,
@@ -10,7 +11,7 @@ import { assertPortsFree } from './ports';
 import { STAFF_EMAILS } from './sampleData/staff';
 
 async function startViteServer(configPath: string, host: string, port: number) {
-  const { createServer } = await import('vite');
+  const { createServer } = await importVite();
   const viteServer = await createServer({
     configFile: path.join(__dirname, '..', configPath),
     server: { host, port, strictPort: true },

@@ -12,6 +12,8 @@ const CLIENT_CONFIG_PATHS = {
 };
 
 async function buildRelease(outputDirectory: string): Promise<void> {
+  // Vite would build React's development version under an inherited NODE_ENV.
+  process.env.NODE_ENV = 'production';
   // A stale migration file would otherwise be applied.
   await rm(path.join(outputDirectory, 'server'), {
     recursive: true,

@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { importVite } from './importVite';
 import { assertNoToolingModules, PROJECT_DIRECTORY } from './releaseModules';
 
 const COMPRESSIBLE_FILE = /\.(js|css|html|svg|json|webmanifest|ttf)$/;
@@ -19,7 +20,7 @@ export async function buildWebClient(
   configPath: string,
   outputDirectory: string,
 ): Promise<void> {
-  const { build } = await import('vite');
+  const { build } = await importVite();
   await build({
     configFile: path.join(PROJECT_DIRECTORY, configPath),
     logLevel: 'warn',

@@ -4,14 +4,13 @@ import { type Migration, Migrator, sql } from 'kysely';
 import { MIGRATIONS_DIRECTORY } from '../resourcePaths';
 import type { Database } from './database';
 
-async function readMigrations(): Promise<Record<string, Migration>> {
-  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+async function readMigrations(
+  directory: string,
+): Promise<Record<string, Migration>> {
+  const fileNames = await readdir(directory);
   const migrations: Record<string, Migration> = {};
   for (const fileName of fileNames.filter(name => name.endsWith('.sql'))) {
-    const statements = await readFile(
-      path.join(MIGRATIONS_DIRECTORY, fileName),
-      'utf8',
-    );
+    const statements = await readFile(path.join(directory, fileName), 'utf8');
     migrations[path.basename(fileName, '.sql')] = {
       async up(db) {
         await sql.raw(statements).execute(db);
@@ -22,10 +21,13 @@ async function readMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies pending migrations in one transaction, under Kysely's advisory lock. */
-export async function migrateDatabase(db: Database): Promise<void> {
+export async function migrateDatabase(
+  db: Database,
+  directory = MIGRATIONS_DIRECTORY,
+): Promise<void> {
   const migrator = new Migrator({
     db,
-    provider: { getMigrations: readMigrations },
+    provider: { getMigrations: () => readMigrations(directory) },
   });
   const { error } = await migrator.migrateToLatest();
   if (error) {

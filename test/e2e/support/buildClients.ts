@@ -32,7 +32,13 @@ export default async function buildClients() {
   const names =
     process.env.E2E_CLIENTS?.split(',') ?? Object.keys(VITE_CONFIGS);
   const directory = await mkdtemp(path.join(tmpdir(), 'preboard-e2e-'));
-  await Promise.all(names.map(name => buildClient(name, directory)));
+  const removeDirectory = () => rm(directory, { recursive: true });
+  const builds = names.map(name => buildClient(name, directory));
+  await Promise.all(builds).catch(async error => {
+    await Promise.allSettled(builds);
+    await removeDirectory();
+    throw error;
+  });
   process.env.E2E_CLIENTS_DIRECTORY = directory;
-  return () => rm(directory, { recursive: true });
+  return removeDirectory;
 }
