@@ -7,7 +7,7 @@ import {
   movePoint,
   roundPoint,
 } from './geometry';
-import type { PlanHall, PlanPoint, PlanPosition } from './plan';
+import type { Box, PlanHall, PlanPoint, PlanPosition } from './plan';
 
 const SAMPLE_RADIUS_METERS = 10;
 const SAMPLE_COUNT = 48;
@@ -19,6 +19,20 @@ const SAMPLE_DIRECTIONS = Array.from(
   },
 );
 
+/** Drops the inner vertices of each run above or below `box`, which changes nothing inside it. */
+function trimRing(ring: PlanPoint[], { top, height }: Box): PlanPoint[] {
+  const getSide = (point: PlanPoint | undefined) =>
+    point ? Number(point[1] > top + height) - Number(point[1] < top) : 0;
+  return ring.filter((point, index) => {
+    const side = getSide(point);
+    return (
+      side === 0 ||
+      side !== getSide(ring[index - 1]) ||
+      side !== getSide(ring[index + 1])
+    );
+  });
+}
+
 /** Samples a circle around a gate and points away from the samples that are indoors. Jagged walls do not disturb it. */
 export function createDirectionFinder(
   halls: PlanHall[],
@@ -29,12 +43,14 @@ export function createDirectionFinder(
 
   return gate => {
     const sampleBox = createCenteredBox(gate.point, 2 * SAMPLE_RADIUS_METERS);
-    const nearbyOutlines = outlines.filter(
-      ({ level, box }) =>
-        level === gate.level && areBoxesOverlapping(box, sampleBox),
-    );
+    const nearbyRings = outlines
+      .filter(
+        ({ level, box }) =>
+          level === gate.level && areBoxesOverlapping(box, sampleBox),
+      )
+      .map(({ ring }) => trimRing(ring, sampleBox));
     const isIndoors = (point: PlanPoint) =>
-      nearbyOutlines.some(({ ring }) =>
+      nearbyRings.some(ring =>
         booleanPointInPolygon(point, { type: 'Polygon', coordinates: [ring] }),
       );
     const outward = SAMPLE_DIRECTIONS.filter(direction =>

@@ -26,6 +26,8 @@ import { projectBounds } from './projection';
 
 const MAX_REPORTED_PROBLEMS = 10;
 const MAX_QUOTED_LENGTH = 40;
+/** What a UTF-8 decoder writes in place of an invalid byte. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export type PlanParseResult =
   | { ok: true; plan: Plan; warnings: string[] }
@@ -136,13 +138,18 @@ export function parsePlan(text: string): PlanParseResult {
   if (text.length > MAX_PLAN_BYTES) {
     return rejectPlan(PLAN_TOO_LARGE_MESSAGE);
   }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return rejectPlan(
+      'The file is not UTF-8 text. Export the plan as GeoJSON in UTF-8.',
+    );
+  }
   let json: unknown;
   try {
     // trim() also removes a byte-order mark.
     json = JSON.parse(text.trim());
   } catch {
     return rejectPlan(
-      'The file is not valid JSON. Export the plan as GeoJSON in UTF-8.',
+      'The file is not valid JSON. Export the plan as GeoJSON.',
     );
   }
   const collection = sourceCollectionSchema.safeParse(json);

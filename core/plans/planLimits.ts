@@ -1,7 +1,7 @@
 export const MAX_PLAN_BYTES = 2 * 1024 * 1024;
 export const MAX_PLAN_FEATURES = 3_000;
 export const MAX_PLAN_POSITIONS = 50_000;
-export const MAX_WALKWAY_POSITIONS = 5_000;
+export const MAX_WALKWAY_POSITIONS = 3_000;
 export const MAX_PLAN_GATES = 600;
 export const MAX_PLAN_LEVELS = 8;
 export const MAX_PLAN_SPAN_METERS = 8_000;

@@ -26,8 +26,9 @@ const ICON_PATHS: Record<PlanLandmark['kind'] | 'restaurant', string> = {
   stairs: 'M-5 4.5h3v-3h3v-3h3v-3h1.5',
 };
 
+/** CDATA, because react-native-svg decodes no entities. Without angle brackets, `text` cannot end the section. */
 function escapeText(text: string): string {
-  return text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
+  return `<![CDATA[${text.replace(/</g, '‹').replace(/>/g, '›')}]]>`;
 }
 
 /** An upper estimate for Inter SemiBold, as core cannot measure text. */

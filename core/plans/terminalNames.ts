@@ -1,5 +1,5 @@
 const TERMINAL_CODE =
-  /(?:^|\bterminal |\bconcourse |^t(?=\d))(\d{1,2}[a-z]?|[a-z])$/;
+  /(?:^|\bterminal |^concourse |^t(?=\d))(\d{1,2}[a-z]?|[a-z])$/;
 
 function normalizeTerminalName(name: string): string {
   const words = name.toLowerCase().replace(/\s+/g, ' ').trim();

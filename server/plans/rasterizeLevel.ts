@@ -5,6 +5,7 @@ import { renderOverlayDocument } from '../../core/plans/renderLevel';
 /** A level's overlay as a PNG. It holds no text, so the machine's fonts do not affect it. */
 export function rasterizeLevel(plan: Plan, level: number): Promise<Buffer> {
   return sharp(Buffer.from(renderOverlayDocument(plan, level)))
-    .png({ palette: true, effort: 1, dither: 0, compressionLevel: 9 })
+    .removeAlpha()
+    .png({ compressionLevel: 9 })
     .toBuffer();
 }

@@ -5,7 +5,7 @@ import type { Restaurant } from '../../../core/api/restaurants';
 import type { Plan } from '../../../core/plans/plan';
 import { isWithinBounds, unprojectPoint } from '../../../core/plans/projection';
 import { locateCounter } from '../../../core/wayfinding/walkToGate';
-import { client } from '../api/client';
+import { airportsQuery } from '../api/airports';
 import Notice from '../components/Notice';
 import QueryState from '../components/QueryState';
 import Stack from '../components/Stack';
@@ -73,8 +73,9 @@ function AirportPinField({
   airport,
   ...fieldProps
 }: PinFieldProps & { airport: Airport }) {
+  const query = useQuery(getPlanQuery(airport));
   return (
-    <QueryState query={useQuery(getPlanQuery(airport))}>
+    <QueryState query={query}>
       {plan =>
         plan ? (
           <PinField plan={plan} {...fieldProps} />
@@ -93,12 +94,9 @@ export default function PinPicker({
   airportId,
   ...fieldProps
 }: PinFieldProps & { airportId: string }) {
-  const airportsQuery = useQuery({
-    queryKey: ['airports'],
-    queryFn: async () => (await client.get<Airport[]>('/airports')).data,
-  });
+  const query = useQuery(airportsQuery);
   return (
-    <QueryState query={airportsQuery}>
+    <QueryState query={query}>
       {airports => {
         const airport = airports.find(({ id }) => id === airportId);
         return airport && <AirportPinField airport={airport} {...fieldProps} />;

@@ -11,6 +11,7 @@ import {
   MAX_PLAN_BYTES,
   PLAN_TOO_LARGE_MESSAGE,
 } from '../../../core/plans/planLimits';
+import { airportsQuery } from '../api/airports';
 import Button from '../components/Button';
 import ConfirmDialog from '../components/ConfirmDialog';
 import FileButton from '../components/FileButton';
@@ -46,7 +47,7 @@ export default function PlanUpload({ airport }: { airport: Airport }) {
     : 'a list of restaurants by terminal';
 
   async function finishChange(message: string) {
-    await queryClient.invalidateQueries({ queryKey: ['airports'] });
+    await queryClient.invalidateQueries(airportsQuery);
     setDraft(null);
     setIsConfirmingRemoval(false);
     showToast(message);

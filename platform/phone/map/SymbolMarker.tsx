@@ -7,7 +7,7 @@ import {
   getBoxCenter,
   mergeBoxes,
 } from '../../../core/plans/geometry';
-import { PIN_TARGET_SIZE } from '../../../core/plans/layoutSymbols';
+import { PIN_TARGET_SIZE } from '../../../core/plans/placePins';
 import type { GeoBounds } from '../../../core/plans/plan';
 import type { MapSymbol } from '../../../core/plans/symbolPlacer';
 import { fonts } from '../../../src/theme';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { Airport } from '../../../core/api/airports';
 import { MAX_DAYS_AHEAD } from '../../../core/pickup';
@@ -12,6 +12,8 @@ import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import TextField from '../../components/TextField';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { updateFilters } from '../../store/filterStore';
 import { setFlight, type Flight } from '../../store/flightStore';
 import { describeBoarding } from '../../wayfinding/flightText';
 import { useFlight } from '../../wayfinding/useFlight';
@@ -32,14 +34,24 @@ export default function FlightForm({ airport }: { airport: Airport }) {
   const savedFlight = useFlight(airport.id);
   const form = useFlightForm(airport, savedFlight);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const gateInputRef = useRef<TextInput>(null);
   const timeInputRef = useRef<TextInput>(null);
   const { now, fields, boarding, gateTerminals, updateFields } = form;
   const { timezone } = airport;
 
+  useDiscardPrompt(form.hasTypedChanges && !isSaved);
+  // An effect, so that the prompt above is released before leaving.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
   function saveAndClose(flight: Flight | null) {
     setFlight(airport.id, flight);
-    navigation.goBack();
+    updateFilters({ sortByWalk: flight !== null });
+    setIsSaved(true);
   }
 
   function handleSubmit() {

@@ -45,9 +45,10 @@ export function useFlightForm(airport: Airport, savedFlight: Flight | null) {
   const { timezone, terminals } = airport;
   const now = useNow();
   const plan = useAirportPlan(airport.id).data?.plan ?? null;
-  const [fields, setFields] = useState(() =>
+  const [initialFields] = useState(() =>
     getInitialFields(savedFlight, timezone, now),
   );
+  const [fields, setFields] = useState(initialFields);
 
   function updateFields(changes: Partial<FlightFields>) {
     setFields(current => ({ ...current, ...changes }));
@@ -85,6 +86,9 @@ export function useFlightForm(airport: Airport, savedFlight: Flight | null) {
   return {
     now,
     fields,
+    hasTypedChanges:
+      fields.gateText !== initialFields.gateText ||
+      fields.timeText !== initialFields.timeText,
     updateFields,
     changeGate,
     isGateValid,

@@ -4,7 +4,7 @@ import type { MapScene } from '../../../core/plans/mapScene';
 import { planColors } from '../../../core/plans/planColors';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
-import { colors, MIN_TARGET_SIZE, radii, shadows } from '../../theme';
+import { colors, MIN_TARGET_SIZE, radii, shadows, spacing } from '../../theme';
 
 interface LevelSwitcherProps {
   scene: MapScene;
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   button: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
@@ -72,8 +73,8 @@ const styles = StyleSheet.create({
   selectedButton: { backgroundColor: planColors.sign },
   dot: {
     position: 'absolute',
-    top: 5,
-    right: 3,
+    top: 3,
+    right: 2,
     width: 7,
     height: 7,
     borderRadius: radii.round,

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import type { Restaurant } from '../../../core/api/restaurants';
+import type { Route } from '../../../core/wayfinding/route';
+import {
+  findWalkToGate,
+  type Destination,
+} from '../../../core/wayfinding/walkToGate';
 import Button from '../../components/Button';
 import RestaurantCard from '../../components/RestaurantCard';
 import Sheet from '../../components/Sheet';
@@ -7,12 +13,14 @@ import Sheet from '../../components/Sheet';
 interface PinSheetProps {
   /** Empty while the sheet is closed; several for counters that share a spot. */
   restaurants: Restaurant[];
-  onShowRoute?(): void;
+  destination: Destination | undefined;
+  onShowRoute(restaurantId: string, route: Route): void;
   onClose(): void;
 }
 
 export default function PinSheet({
   restaurants,
+  destination,
   onShowRoute,
   onClose,
 }: PinSheetProps) {
@@ -37,21 +45,26 @@ export default function PinSheet({
       footer={footer}
       onClose={onClose}
     >
-      {restaurants.map(restaurant => (
-        <RestaurantCard
-          key={restaurant.id}
-          restaurant={restaurant}
-          onPress={() => openMenu(restaurant.id)}
-        />
-      ))}
-      {onShowRoute && (
-        <Button
-          label="Show the way to my gate"
-          icon="walk"
-          variant="secondary"
-          onPress={onShowRoute}
-        />
-      )}
+      {restaurants.map(restaurant => {
+        const route =
+          destination && findWalkToGate(restaurant, destination).route;
+        return (
+          <Fragment key={restaurant.id}>
+            <RestaurantCard
+              restaurant={restaurant}
+              onPress={() => openMenu(restaurant.id)}
+            />
+            {route && (
+              <Button
+                label="Show the way to my gate"
+                icon="walk"
+                variant="secondary"
+                onPress={() => onShowRoute(restaurant.id, route)}
+              />
+            )}
+          </Fragment>
+        );
+      })}
     </Sheet>
   );
 }

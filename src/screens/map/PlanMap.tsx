@@ -7,6 +7,7 @@ import {
   isWithinBounds,
   projectCoordinates,
 } from '../../../core/plans/projection';
+import type { Route } from '../../../core/wayfinding/route';
 import { showFlash } from '../../components/FlashMessageHost';
 import IconButton from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
@@ -21,8 +22,8 @@ import { useLocation } from '../../wayfinding/useLocation';
 import LevelSwitcher from './LevelSwitcher';
 import MapFooter from './MapFooter';
 import {
-  createCounterView,
   createPointsView,
+  createRouteView,
   createTerminalView,
 } from './mapViews';
 import PinSheet from './PinSheet';
@@ -57,15 +58,18 @@ export default function PlanMap({
   const destination = useFlightDestination(airportId)?.destination;
   const route = useFlightWalk(selectedRestaurant)?.walk.route;
 
-  const [view, setView] = useState(() =>
-    selectedPin
-      ? createCounterView(selectedPin, route)
+  const [view, setView] = useState(() => {
+    if (route) {
+      return createRouteView(route);
+    }
+    return selectedPin
+      ? createPointsView(selectedPin.level, [selectedPin.point])
       : createTerminalView(
           plan,
           terminal ?? destination?.terminal ?? null,
           pins,
-        ),
-  );
+        );
+  });
   const [focusedTerminal, setFocusedTerminal] = useState(terminal);
   if (focusedTerminal !== terminal) {
     setFocusedTerminal(terminal);
@@ -107,11 +111,10 @@ export default function PlanMap({
     }
   }
 
-  function showRoute() {
+  function showRoute(restaurantId: string, nextRoute: Route) {
     setSheetIds([]);
-    if (selectedPin) {
-      setView(createCounterView(selectedPin, route));
-    }
+    setSelectedId(restaurantId);
+    setView(createRouteView(nextRoute));
   }
 
   return (
@@ -150,7 +153,8 @@ export default function PlanMap({
       <MapFooter plan={plan} restaurant={selectedRestaurant} />
       <PinSheet
         restaurants={restaurants.filter(({ id }) => sheetIds.includes(id))}
-        onShowRoute={route ? showRoute : undefined}
+        destination={destination}
+        onShowRoute={showRoute}
         onClose={() => setSheetIds([])}
       />
     </>

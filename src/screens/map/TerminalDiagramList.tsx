@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import type { Restaurant } from '../../../core/api/restaurants';
 import { planColors } from '../../../core/plans/planColors';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon, { type IconName } from '../../components/Icon';
+import List from '../../components/List';
 import OpenStatus from '../../components/OpenStatus';
-import { useFloatingBarInset } from '../../context/FloatingBarInsetContext';
 import { colors, radii, spacing } from '../../theme';
 import { buildDiagramRows, type DiagramRow } from './diagramRows';
 import DiagramStop from './DiagramStop';
@@ -79,15 +78,12 @@ export default function TerminalDiagramList({
   terminals,
   restaurants,
 }: TerminalDiagramListProps) {
-  const paddingBottom = useFloatingBarInset() + spacing.gutter;
   return (
-    <FlashList
+    <List
       data={buildDiagramRows(terminals, restaurants)}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
     />
   );
 }

@@ -4,12 +4,7 @@ import {
   type MapFocus,
 } from '../../../core/plans/camera';
 import type { MapPin } from '../../../core/plans/mapScene';
-import type {
-  Box,
-  Plan,
-  PlanPoint,
-  PlanPosition,
-} from '../../../core/plans/plan';
+import type { Box, Plan, PlanPoint } from '../../../core/plans/plan';
 import type { Route } from '../../../core/wayfinding/route';
 
 /** Keeps a focus clear of the level caption and the level switcher. */
@@ -41,10 +36,10 @@ export function createTerminalView(
   );
 }
 
-export function createCounterView(
-  counter: PlanPosition,
-  route?: Route | null,
-): MapView {
-  const routePoints = route?.legs.flatMap(leg => leg.points) ?? [];
-  return createPointsView(counter.level, [counter.point, ...routePoints]);
+/** The whole route, on the level where it starts. */
+export function createRouteView({ legs }: Route): MapView {
+  return createPointsView(
+    legs[0]!.level,
+    legs.flatMap(leg => leg.points),
+  );
 }
