@@ -11,11 +11,13 @@ export interface ViewSize {
 /** The part of the plan to show, and the screen points that controls cover at the view's edges. */
 export interface MapFocus {
   box: Box;
-  insets?: { top?: number; right?: number; bottom?: number };
+  insets?: { left?: number; top?: number; right?: number; bottom?: number };
 }
 
 /** Screen points around a focus, which leave room for a pin or a gate's name. */
 const FOCUS_PADDING = { horizontal: 28, top: 48, bottom: 28 };
+/** More room for a route, which ends at the sign of the traveler's gate. */
+export const GATE_SIGN_INSETS = { left: 44, right: 44, bottom: 20 };
 const MIN_FOCUS_METERS = 120;
 const LAYOUT_STEPS_PER_ZOOM_LEVEL = 4;
 
@@ -48,10 +50,10 @@ export function calculateTerminalBox(plan: Plan, terminal: string | null): Box {
 
 /** The part of the plan that fills a view of `size` when it is fitted to `focus`. */
 export function fitViewport({ box, insets }: MapFocus, size: ViewSize): Box {
-  const left = FOCUS_PADDING.horizontal;
+  const left = FOCUS_PADDING.horizontal + (insets?.left ?? 0);
   const top = FOCUS_PADDING.top + (insets?.top ?? 0);
   const width = Math.max(
-    size.width - 2 * left - (insets?.right ?? 0),
+    size.width - left - FOCUS_PADDING.horizontal - (insets?.right ?? 0),
     size.width / 4,
   );
   const height = Math.max(

@@ -1,5 +1,5 @@
 import { CENTERED, listGateOffsets, listOffsetsAround } from './labelOffsets';
-import type { MapScene } from './mapScene';
+import { listRouteLines, type MapScene } from './mapScene';
 import { placePinNames, placePins } from './placePins';
 import { placeRouteStops } from './placeRouteStops';
 import type { PlanHall, PlanLandmark, PlanPoint } from './plan';
@@ -125,6 +125,7 @@ export function layoutSymbols(scene: MapScene, scale: number): MapSymbol[] {
     placeConcourseSigns(placer, halls);
   } else {
     const placedLandmarks = placeLandmarks(placer, landmarks);
+    listRouteLines(scene).forEach(placer.reserveLine);
     placeTerminalNames(placer, scene);
     placePinNames(placer, scene, clusters);
     placeConcourseSigns(placer, halls);

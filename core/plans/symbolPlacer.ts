@@ -1,4 +1,10 @@
 import { createCollisionIndex } from './collisionIndex';
+import {
+  createCenteredBox,
+  listConsecutivePairs,
+  measureDistance,
+  movePoint,
+} from './geometry';
 import type { Box, PlanPoint } from './plan';
 import {
   renderLabel,
@@ -6,6 +12,8 @@ import {
   type LabelOffset,
   type LabelStyle,
 } from './renderSymbols';
+
+const LINE_CLEARANCE = 6;
 
 /** A graphic of constant screen size whose origin is fixed to a point of the plan. */
 export interface MapSymbol extends Graphic {
@@ -65,5 +73,17 @@ export function createSymbolPlacer(scale: number) {
     }
   }
 
-  return { scale, symbols, addSymbol, tryAddSymbol, addLabel };
+  /** Keeps later symbols off a line. */
+  function reserveLine(points: PlanPoint[]): void {
+    for (const [start, end] of listConsecutivePairs(points)) {
+      const offset = movePoint(end, start, -1);
+      const stepCount = (measureDistance(start, end) * scale) / LINE_CLEARANCE;
+      for (let step = 0; step < stepCount; step++) {
+        const [x, y] = movePoint(start, offset, step / stepCount);
+        index.addBox(createCenteredBox([x * scale, y * scale], LINE_CLEARANCE));
+      }
+    }
+  }
+
+  return { reserveLine, scale, symbols, addSymbol, tryAddSymbol, addLabel };
 }

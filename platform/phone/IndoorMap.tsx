@@ -1,5 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import MapView, {
   Overlay,
   Polyline,
@@ -100,10 +105,16 @@ export default function IndoorMap({
   );
   const overlayImage = getOverlayImage(overlays, scene.level);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width > 0 && layout.height > 0) {
+      setSize(layout);
+    }
+  }
+
   return (
     <View
       pointerEvents={onPinsPress ? 'auto' : 'none'}
-      onLayout={event => setSize(event.nativeEvent.layout)}
+      onLayout={handleLayout}
       style={StyleSheet.absoluteFill}
     >
       <MapView

@@ -20,7 +20,7 @@ Geolocation.setRNConfiguration({
 const positionSource = createPositionSource(Geolocation);
 
 function getAnswer(result: PositionResult): PermissionStatus {
-  return result.status === 'denied' ? 'denied' : 'granted';
+  return result.status === 'found' ? 'granted' : 'denied';
 }
 
 async function requestPosition(): Promise<PositionResult> {

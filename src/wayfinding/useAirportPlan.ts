@@ -7,6 +7,8 @@ import { queryKeys } from '../queries/queryKeys';
 import type { OverlaySource } from '../services/indoorMap';
 
 export interface AirportPlan {
+  /** Differs between plans, whose coordinates and levels are not interchangeable. */
+  id: string;
   plan: Plan;
   overlays: OverlaySource;
 }
@@ -62,12 +64,14 @@ export function useAirportPlan(airportId: string | undefined) {
         url: api.plans.buildOverlayUrl(airportId, version, level),
       }));
       return {
+        id: `upload-${version}`,
         plan,
         overlays: { kind: 'uploaded', airportId, version, downloads },
       };
     }
     return bundledCode && bundledPlan
       ? {
+          id: bundledCode,
           plan: bundledPlan,
           overlays: { kind: 'bundled', airportCode: bundledCode },
         }

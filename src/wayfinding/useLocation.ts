@@ -46,9 +46,9 @@ export function useLocation({ isWatching = false } = {}) {
 
   useEffect(() => {
     void refreshPermission(location);
-    // The user may have changed the permission in Settings.
+    // The user may have changed the permission in Settings. Closing our own prompt also fires this.
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
+      if (appState === 'active' && !useLocationStore.getState().isLocating) {
         void refreshPermission(location);
       }
     });

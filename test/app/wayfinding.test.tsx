@@ -80,5 +80,5 @@ test('a plan whose overlays cannot be stored falls back to the diagram list', as
   });
 
   expect(await screen.findByText(/floor plan didn't load/)).toBeOnTheScreen();
-  expect(await screen.findAllByText('Security checkpoint')).toHaveLength(4);
+  expect(await screen.findAllByText('After security')).toHaveLength(4);
 });

@@ -79,7 +79,7 @@ test('an airport without a plan gets the terminal diagram list', async ({
 
   const stops = [
     getButton(page, 'Curbside Coffee'),
-    getVisibleText(page, 'Security checkpoint'),
+    getVisibleText(page, /^After security$/),
     getButton(page, 'Upper Deck Sushi'),
     getButton(page, 'Runway Burger'),
   ];

@@ -40,6 +40,7 @@ export default function AirportMapScreen({ airport }: { airport: Airport }) {
         />
         {airportPlan ? (
           <PlanMap
+            key={airportPlan.id}
             airportId={airport.id}
             airportPlan={airportPlan}
             restaurants={restaurants}

@@ -31,6 +31,7 @@ export default function CounterMapScreen({
     if (planQuery.data) {
       return (
         <PlanMap
+          key={planQuery.data.id}
           airportId={restaurant.airportId}
           airportPlan={planQuery.data}
           restaurants={restaurants}

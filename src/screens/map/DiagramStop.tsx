@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   firstStop: { paddingTop: spacing.lg },
-  track: { width: 44, alignItems: 'center' },
+  track: { width: 32, alignItems: 'center' },
   line: { flex: 1, width: 4 },
   content: {
     flex: 1,

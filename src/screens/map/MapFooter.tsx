@@ -40,13 +40,15 @@ export default function MapFooter({ plan, restaurant }: MapFooterProps) {
       <ScrollView alwaysBounceVertical={false}>
         {restaurant && (
           <View style={styles.selection}>
-            <RestaurantRow restaurant={restaurant}>
-              <AppText color="secondary">
-                {`${restaurant.terminal} · ${
-                  PICKUP_ZONE_LABELS[restaurant.pickupZone]
-                }`}
-                {!locateCounter(plan, restaurant) && ' · Not on the map yet'}
-              </AppText>
+            <RestaurantRow
+              restaurant={restaurant}
+              subtitle={`${restaurant.terminal} · ${
+                PICKUP_ZONE_LABELS[restaurant.pickupZone]
+              }`}
+            >
+              {!locateCounter(plan, restaurant) && (
+                <AppText>This counter isn't on the map yet.</AppText>
+              )}
             </RestaurantRow>
           </View>
         )}

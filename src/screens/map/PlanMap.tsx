@@ -12,13 +12,13 @@ import { showFlash } from '../../components/FlashMessageHost';
 import IconButton from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../theme';
-import LevelCaption from '../../wayfinding/LevelCaption';
 import type { AirportPlan } from '../../wayfinding/useAirportPlan';
 import {
   useFlightDestination,
   useFlightWalk,
 } from '../../wayfinding/useFlight';
 import { useLocation } from '../../wayfinding/useLocation';
+import LevelCaption from './LevelCaption';
 import LevelSwitcher from './LevelSwitcher';
 import MapFooter from './MapFooter';
 import {
@@ -131,7 +131,7 @@ export default function PlanMap({
           }
           onPinsPress={handlePinsPress}
         />
-        <LevelCaption scene={scene} style={styles.caption} />
+        <LevelCaption scene={scene} />
         <View style={styles.controls}>
           <LevelSwitcher
             scene={scene}
@@ -163,7 +163,6 @@ export default function PlanMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  caption: { top: spacing.md, left: spacing.md },
   controls: {
     position: 'absolute',
     top: spacing.md,

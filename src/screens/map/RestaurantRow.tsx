@@ -11,13 +11,15 @@ import WalkBadge from '../../wayfinding/WalkBadge';
 
 interface RestaurantRowProps {
   restaurant: Restaurant;
-  /** Shown under the name. */
-  children: ReactNode;
+  subtitle: string;
+  /** Shown at full width, below the name and picture. */
+  children?: ReactNode;
 }
 
 /** A compact link to a restaurant's menu. */
 export default function RestaurantRow({
   restaurant,
+  subtitle,
   children,
 }: RestaurantRowProps) {
   const navigation = useNavigation();
@@ -36,10 +38,11 @@ export default function RestaurantRow({
         />
         <View style={styles.text}>
           <AppText variant="subheading">{restaurant.name}</AppText>
-          {children}
+          <AppText color="secondary">{subtitle}</AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
+      {children}
       <WalkBadge restaurant={restaurant} />
     </Touchable>
   );

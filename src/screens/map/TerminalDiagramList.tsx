@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Restaurant } from '../../../core/api/restaurants';
+import { PICKUP_ZONE_LABELS } from '../../../core/pickupZone';
 import { planColors } from '../../../core/plans/planColors';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -41,7 +42,7 @@ function renderRow({ item: row }: { item: DiagramRow }) {
         marker={<Sign icon="shield-checkmark" />}
       >
         <AppText variant="label" color="secondary">
-          Security checkpoint
+          {PICKUP_ZONE_LABELS.after_security}
         </AppText>
       </DiagramStop>
     );
@@ -55,12 +56,14 @@ function renderRow({ item: row }: { item: DiagramRow }) {
       marker={<View style={styles.dot} />}
     >
       <Card style={styles.card}>
-        <RestaurantRow restaurant={restaurant}>
-          <AppText color="secondary">
-            {gateNear
+        <RestaurantRow
+          restaurant={restaurant}
+          subtitle={
+            gateNear
               ? `Near gate ${gateNear} · Level ${floor}`
-              : `Level ${floor}`}
-          </AppText>
+              : `Level ${floor}`
+          }
+        >
           <OpenStatus restaurant={restaurant} />
         </RestaurantRow>
       </Card>

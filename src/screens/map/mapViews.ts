@@ -1,6 +1,7 @@
 import {
   calculateFocusBox,
   calculateTerminalBox,
+  GATE_SIGN_INSETS,
   type MapFocus,
 } from '../../../core/plans/camera';
 import type { MapPin } from '../../../core/plans/mapScene';
@@ -9,6 +10,7 @@ import type { Route } from '../../../core/wayfinding/route';
 
 /** Keeps a focus clear of the level caption and the level switcher. */
 const CONTROL_INSETS = { top: 24, right: 24 };
+const ROUTE_INSETS = { ...GATE_SIGN_INSETS, top: 48 };
 
 export interface MapView {
   level: number;
@@ -38,8 +40,6 @@ export function createTerminalView(
 
 /** The whole route, on the level where it starts. */
 export function createRouteView({ legs }: Route): MapView {
-  return createPointsView(
-    legs[0]!.level,
-    legs.flatMap(leg => leg.points),
-  );
+  const box = calculateFocusBox(legs.flatMap(leg => leg.points));
+  return { level: legs[0]!.level, focus: { box, insets: ROUTE_INSETS } };
 }

@@ -66,11 +66,9 @@ export function openAirportPage(page: Page, server) {
 }
 
 export function choosePlanFile(page: Page, text: string) {
-  return page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'plan.geojson',
-      mimeType: 'application/geo+json',
-      buffer: Buffer.from(text),
-    });
+  return page.locator('input[type=file]').setInputFiles({
+    name: 'plan.geojson',
+    mimeType: 'application/geo+json',
+    buffer: Buffer.from(text),
+  });
 }

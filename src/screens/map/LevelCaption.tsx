@@ -1,21 +1,16 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { describeLevel } from '../../core/plans/levelNames';
-import type { MapScene } from '../../core/plans/mapScene';
-import AppText from '../components/AppText';
-import { colors, radii, shadows, spacing } from '../theme';
-
-interface LevelCaptionProps {
-  scene: MapScene;
-  /** Positions the caption over the map. */
-  style: StyleProp<ViewStyle>;
-}
+import { StyleSheet, View } from 'react-native';
+import { describeLevel } from '../../../core/plans/levelNames';
+import type { MapScene } from '../../../core/plans/mapScene';
+import AppText from '../../components/AppText';
+import { colors, radii, shadows, spacing } from '../../theme';
 
 export default function LevelCaption({
   scene: { plan, level },
-  style,
-}: LevelCaptionProps) {
+}: {
+  scene: MapScene;
+}) {
   return (
-    <View style={[styles.caption, style]}>
+    <View style={styles.caption}>
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.5}>
         {describeLevel(plan, level)}
         {plan.isSchematic && <AppText variant="caption"> · Schematic</AppText>}
@@ -27,7 +22,9 @@ export default function LevelCaption({
 const styles = StyleSheet.create({
   caption: {
     position: 'absolute',
-    maxWidth: '74%',
+    top: spacing.md,
+    left: spacing.md,
+    maxWidth: '72%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.thumbnail,
