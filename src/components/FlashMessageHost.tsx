@@ -1,5 +1,9 @@
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+} from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { colors, radii, shadows, spacing, typography } from '../theme';
@@ -23,6 +27,8 @@ export function showFlash(
 export default function FlashMessageHost() {
   const safeArea = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
+  // FlashMessage does not clear its auto-hide timer on unmount.
+  useLayoutEffect(() => hideMessage, []);
   return (
     <View role="status" style={[styles.host, { top: safeArea.top }]}>
       <FlashMessage

@@ -5,7 +5,7 @@ import { useRestaurants, useSearch } from '../queries/catalog';
 import { useAirportStore } from '../store/airportStore';
 import { useFilterStore } from '../store/filterStore';
 
-/** The selected airport's restaurants that match the filters; those that can cook now come first. */
+/** The selected airport's restaurants that match the filters; those open and taking orders come first. */
 export function useFilteredRestaurants() {
   const airportId = useAirportStore(state => state.airport?.id);
   const { terminal, openNow, dietaryTags } = useFilterStore();
@@ -39,6 +39,8 @@ export function useFilteredRestaurants() {
   return {
     query,
     restaurants,
+    isDietaryFilterPending:
+      dietaryQuery.isLoading || dietaryQuery.isPlaceholderData,
     /** The server applies dietary filters, so `restaurants` ignores them when that call fails. */
     hasDietaryFilterFailed: dietaryQuery.isError && !dietaryIds,
   };

@@ -9,6 +9,7 @@ import { colors } from '../theme';
 import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
 import RootNavigator from './RootNavigator';
+import ScreenPreloader from './ScreenPreloader';
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -45,6 +46,7 @@ export default function AppNavigation() {
       </SheetHost>
       <CheckoutRecovery />
       <OrderNotifications />
+      <ScreenPreloader />
       <SessionExpiryRedirect />
     </NavigationContainer>
   );

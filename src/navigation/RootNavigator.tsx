@@ -1,12 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 import { useAirportSync } from '../hooks/useAirportSync';
 import MenuScreen from '../screens/menu/MenuScreen';
-import { useCartStore } from '../store/cartStore';
 import type { RootStackParamList } from '../types/navigation';
 import { renderScreenLayout, STACK_PRESENTATION } from './coveredScreens';
-import { schedulePreload } from './createLazyScreen';
 import * as lazy from './lazyScreens';
 import TabNavigator from './TabNavigator';
 
@@ -14,13 +11,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export default function RootNavigator() {
   useAirportSync(useSession().user?.defaultAirportId);
-
-  // A visitor from a menu link downloads the other screens only after starting an order.
-  const hasCartLines = useCartStore(state => state.lines.length > 0);
-  useEffect(
-    () => (hasCartLines ? schedulePreload() : undefined),
-    [hasCartLines],
-  );
 
   return (
     <Stack.Navigator

@@ -26,19 +26,21 @@ export default function TabBar({
   insets,
   onFloatingBarsLayout,
 }: TabBarProps) {
+  const [tabsHeight, setTabsHeight] = useState(0);
   return (
-    <View style={styles.container}>
+    <>
       <View
         onLayout={event =>
           onFloatingBarsLayout(event.nativeEvent.layout.height)
         }
-        style={styles.floatingBars}
+        style={[styles.floatingBars, { bottom: tabsHeight }]}
       >
         <ActiveOrderBar />
         <CartBar />
       </View>
       <View
         role="tablist"
+        onLayout={event => setTabsHeight(event.nativeEvent.layout.height)}
         style={[styles.tabs, { paddingBottom: insets.bottom }]}
       >
         {state.routes.map(({ key, name }, index) => {
@@ -77,16 +79,14 @@ export default function TabBar({
           );
         })}
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { backgroundColor: colors.surface },
   floatingBars: {
     position: 'absolute',
     right: spacing.gutter,
-    bottom: '100%',
     left: spacing.gutter,
     gap: spacing.sm,
     paddingBottom: spacing.sm,
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
   },
   // The minimum keeps the tabs equally wide until large text needs more.
   label: { minWidth: 56, textAlign: 'center' },

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Airport } from '../../../core/api/airports';
 import type { Restaurant } from '../../../core/api/restaurants';
@@ -17,7 +17,7 @@ import SkeletonList from '../../components/SkeletonList';
 import StatusBarBackground from '../../components/StatusBarBackground';
 import { useFilteredRestaurants } from '../../hooks/useFilteredRestaurants';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { memo, useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { resetFilters, useFilterStore } from '../../store/filterStore';
 import { colors, shadows, spacing } from '../../theme';
 import FlightCard from '../../wayfinding/FlightCard';
@@ -60,11 +60,11 @@ function EmptyFeed({
   );
 }
 
-export default function RestaurantFeed({ airport }: { airport: Airport }) {
+function RestaurantFeed({ airport }: { airport: Airport }) {
   const listRef = useRef<FlashListRef<Restaurant>>(null);
   const bannerHeight = useRef(Infinity);
   const [isBannerHidden, setIsBannerHidden] = useState(false);
-  const { query, restaurants, hasDietaryFilterFailed } =
+  const { query, restaurants, isDietaryFilterPending, hasDietaryFilterFailed } =
     useFilteredRestaurants();
   const { hasFlight, compareRestaurants } = useWalkEstimates(restaurants);
   const isSortedByWalk = useFilterStore(state => state.sortByWalk) && hasFlight;
@@ -116,7 +116,11 @@ export default function RestaurantFeed({ airport }: { airport: Airport }) {
             )}
             {restaurants.length > 0 && (
               <SectionTitle
-                title={formatCount(restaurants.length, 'restaurant')}
+                title={
+                  isDietaryFilterPending
+                    ? 'Filtering…'
+                    : formatCount(restaurants.length, 'restaurant')
+                }
                 style={styles.inset}
               />
             )}
@@ -131,6 +135,8 @@ export default function RestaurantFeed({ airport }: { airport: Airport }) {
     </Screen>
   );
 }
+
+export default memo(RestaurantFeed);
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },

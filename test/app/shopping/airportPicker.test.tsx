@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { sampleAirports } from '../../../dev/sampleData';
+import List from '../../../src/components/List';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const SEATTLE = sampleAirports.find(({ code }) => code === 'SEA');
 
+// FlashList recycles rows, so their order in the tree is not their order on screen.
 function listAirportCodes() {
-  return screen.queryAllByText(/^[A-Z]{3}$/).map(text => text.props.children);
+  return screen.UNSAFE_getByType(List).props.data.map(({ code }) => code);
 }
 
 test.each([

@@ -111,8 +111,10 @@ describe('Item sheet', () => {
     await openBurgerSheet();
     const button = getAddButton();
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
 
     expect(await screen.findByText('1 item · $12.00')).toBeOnTheScreen();
   });

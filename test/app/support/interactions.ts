@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressControl(role, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -9,5 +9,5 @@ export function pressButton(name: string | RegExp) {
 }
 
 export async function enterText(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../../App';
@@ -11,6 +12,7 @@ import { resetStores } from './zustandMock';
 import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction(notify => act(notify));
 
 type TestContext = ReturnType<typeof createFakeApi> & {
   services: ReturnType<typeof createTestServices>;
