@@ -1,36 +1,18 @@
 import { shareAsync } from 'expo-sharing';
 import { receiptFileService } from '../../../platform/phone/receiptFiles';
-
-const mockFiles = new Map();
-let mockResponse;
+import { fetchResponse, files } from '../support/fileSystemMock';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const listPathsUnder = prefix =>
-    [...mockFiles.keys()].filter(
-      path => path === prefix || path.startsWith(`${prefix}/`),
-    );
-  return {
-    DocumentDirectoryPath: '/documents',
-    mkdir: async () => {},
-    exists: async path => listPathsUnder(path).length > 0,
-    read: async (path, length) => mockFiles.get(path).slice(0, length),
-    unlink: async path =>
-      listPathsUnder(path).forEach(match => mockFiles.delete(match)),
-    moveFile: async (from, to) =>
-      mockFiles.set(to, mockFiles.get(from)).delete(from),
-    downloadFile({ toFile }) {
-      mockFiles.set(toFile, mockResponse.body);
-      return { promise: Promise.resolve(mockResponse) };
-    },
-  };
-});
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('../support/fileSystemMock').fileSystemMock,
+);
 
 const RECEIPT_PATH = '/documents/receipts/receipt.pdf';
 
 function downloadReceipt(statusCode, body) {
-  mockResponse = { statusCode, body };
+  fetchResponse.mockReturnValue({ statusCode, body });
   return receiptFileService.downloadFile('receipt.pdf', {
     url: 'https://preboard.test/receipt.pdf',
     headers: {},
@@ -38,13 +20,13 @@ function downloadReceipt(statusCode, body) {
 }
 
 beforeEach(async () => {
-  mockFiles.clear();
+  files.clear();
   await downloadReceipt(200, '%PDF-first');
 });
 
 test('a new download replaces the stored receipt', async () => {
   await downloadReceipt(200, '%PDF-second');
-  expect([...mockFiles]).toEqual([[RECEIPT_PATH, '%PDF-second']]);
+  expect([...files]).toEqual([[RECEIPT_PATH, '%PDF-second']]);
 });
 
 test.each([
@@ -54,7 +36,7 @@ test.each([
   await expect(downloadReceipt(statusCode, body)).rejects.toThrow(
     'without the signature',
   );
-  expect([...mockFiles]).toEqual([[RECEIPT_PATH, '%PDF-first']]);
+  expect([...files]).toEqual([[RECEIPT_PATH, '%PDF-first']]);
 });
 
 test('sharing hands the stored file to the share sheet', async () => {
