@@ -58,6 +58,11 @@ export function setPaymentPhase(phase: PaymentProgressState['phase']): void {
   usePaymentProgressStore.setState({ phase });
 }
 
-export function setPaymentFailure(failure: ApiErrorBody | null): void {
+export function setCheckoutFailure(failure: ApiErrorBody | null): void {
   usePaymentProgressStore.setState({ failure });
+}
+
+/** True when the payment itself failed, rather than a check of the order. */
+export function isPaymentFailure(failure: ApiErrorBody): boolean {
+  return failure.code.startsWith('payment_');
 }

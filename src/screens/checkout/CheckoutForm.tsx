@@ -8,7 +8,7 @@ import { useIsOffline } from '../../connection/connectionState';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { useCheckoutOutcome } from '../../queries/payments';
 import {
-  setPaymentFailure,
+  setCheckoutFailure,
   usePaymentProgressStore,
 } from '../../store/checkoutStore';
 import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
@@ -23,9 +23,9 @@ import ConfirmationTimeNotice from './ConfirmationTimeNotice';
 import PaymentMethodSheet from './PaymentMethodSheet';
 import PaymentProgress, { type PaymentStep } from './PaymentProgress';
 import PickupCard from './PickupCard';
-import ProblemNotice from './ProblemNotice';
+import ProblemNotices from './ProblemNotices';
 import SaveMethodCard from './SaveMethodCard';
-import { useCouponError } from './useCouponError';
+import { useCouponCheck } from './useCouponCheck';
 import { usePaymentSelection, type PaymentChoice } from './usePaymentSelection';
 import { usePlaceOrder } from './usePlaceOrder';
 
@@ -43,19 +43,17 @@ function usePaymentStep(): PaymentStep | null {
   return null;
 }
 
-export default function CheckoutForm({ cart }: { cart: CartSummary }) {
+export default function CheckoutForm({ summary }: { summary: CartSummary }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const paymentStep = usePaymentStep();
-  const { outcome } = useCheckoutOutcome();
-  const failure = usePaymentProgressStore(state => state.failure);
-  const couponError = useCouponError(cart);
+  const { cart, couponError } = useCouponCheck(summary);
   const selection = usePaymentSelection();
   const checkout = usePlaceOrder(cart, selection);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   // A failure describes the order as it was, so leaving the screen clears it.
-  useFocusEffect(useCallback(() => () => setPaymentFailure(null), []));
+  useFocusEffect(useCallback(() => () => setCheckoutFailure(null), []));
 
   if (paymentStep) {
     return (
@@ -80,7 +78,7 @@ export default function CheckoutForm({ cart }: { cart: CartSummary }) {
   function selectChoice(choice: PaymentChoice) {
     selection.selectChoice(choice);
     checkout.discardApproval();
-    setPaymentFailure(null);
+    setCheckoutFailure(null);
     setIsSheetVisible(false);
   }
 
@@ -99,22 +97,7 @@ export default function CheckoutForm({ cart }: { cart: CartSummary }) {
         />
       }
     >
-      {problems.map(problem => (
-        <ProblemNotice key={problem.key} problem={problem} tone="warning" />
-      ))}
-      {failure && problems.length === 0 && (
-        <ProblemNotice
-          problem={describeFailure(failure, actions)}
-          tone="error"
-        />
-      )}
-      {outcome?.state === 'not_received' && !failure && (
-        <Notice
-          tone="warning"
-          title="Your order hasn't reached us"
-          message="It is safe to pay again. You will be charged only once."
-        />
-      )}
+      <ProblemNotices blockingProblems={problems} actions={actions} />
       {optionsQuery.isLoadingError && !isOffline && (
         <Notice
           tone="error"

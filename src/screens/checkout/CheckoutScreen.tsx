@@ -27,7 +27,7 @@ export default function CheckoutScreen({
   });
 
   if (cart && isSignedIn) {
-    return <CheckoutForm cart={cart} />;
+    return <CheckoutForm summary={cart} />;
   }
   return (
     <Screen header={<ScreenHeader title="Checkout" />}>

@@ -6,9 +6,13 @@ import {
   removeCartLine,
   setCartCoupon,
 } from '../../store/cartStore';
+import {
+  isPaymentFailure,
+  setCheckoutFailure,
+} from '../../store/checkoutStore';
 
 export interface CheckoutProblem {
-  key: string;
+  id: string;
   title: string;
   message: string;
   /** The way forward. */
@@ -30,10 +34,16 @@ const PICKUP_ERROR_CODES = [
 
 function createCouponProblem(message: string): CheckoutProblem {
   return {
-    key: 'coupon',
+    id: 'coupon',
     title: "Your coupon can't be used",
     message,
-    action: { label: 'Remove coupon', onPress: () => setCartCoupon(null) },
+    action: {
+      label: 'Remove coupon',
+      onPress() {
+        setCartCoupon(null);
+        setCheckoutFailure(null);
+      },
+    },
   };
 }
 
@@ -42,7 +52,7 @@ function createPickupProblem(
   actions: CheckoutActions,
 ): CheckoutProblem {
   return {
-    key: 'pickup',
+    id: 'pickup',
     title: 'Pickup time not available',
     message,
     action: { label: 'Choose a new time', onPress: actions.openPickupTime },
@@ -70,7 +80,7 @@ export function listBlockingProblems(
   const problems: CheckoutProblem[] = [];
   if (!cart.restaurant.acceptingOrders) {
     problems.push({
-      key: 'paused',
+      id: 'paused',
       title: 'Not taking orders',
       message: `${cart.restaurant.name} has paused new orders. Your cart is saved.`,
       action: { label: 'See other restaurants', onPress: actions.openHome },
@@ -79,7 +89,7 @@ export function listBlockingProblems(
   for (const { id, name, problem } of cart.lines) {
     if (problem) {
       problems.push({
-        key: id,
+        id,
         title: 'Item not available',
         message: problem.message,
         action: { label: `Remove ${name}`, onPress: () => removeCartLine(id) },
@@ -88,11 +98,11 @@ export function listBlockingProblems(
   }
   if (cart.hasPriceChanges) {
     problems.push({
-      key: 'prices',
+      id: 'prices',
       title: 'The price changed',
       message: describePriceChanges(cart),
       action: {
-        label: `Accept the new total of ${formatCents(cart.totals.totalCents)}`,
+        label: 'Accept the new price',
         onPress: () => acceptCartPrices(cart.lines),
       },
     });
@@ -108,22 +118,23 @@ export function listBlockingProblems(
 
 /** Describes a refused payment. Pay stays enabled, since a retry may succeed. */
 export function describeFailure(
-  { code, message }: ApiErrorBody,
+  failure: ApiErrorBody,
   actions: CheckoutActions,
 ): CheckoutProblem {
+  const { code, message } = failure;
   if (code.startsWith('coupon_')) {
     return createCouponProblem(message);
   }
   if (PICKUP_ERROR_CODES.includes(code)) {
     return createPickupProblem(message, actions);
   }
-  if (code.startsWith('payment_')) {
+  if (isPaymentFailure(failure)) {
     return {
-      key: code,
+      id: code,
       title: "Payment didn't go through",
       message,
       action: { label: 'Use another method', onPress: actions.openMethodSheet },
     };
   }
-  return { key: code, title: 'Your order was not placed', message };
+  return { id: code, title: 'Your order was not placed', message };
 }

@@ -9,7 +9,7 @@ import { PAYMENT_OPTIONS_KEY } from '../../queries/payments';
 import { clearCart, useCartStore } from '../../store/cartStore';
 import {
   clearCheckoutAttempt,
-  setPaymentFailure,
+  setCheckoutFailure,
 } from '../../store/checkoutStore';
 
 function isCheckoutOpen(): boolean {
@@ -68,7 +68,7 @@ export function completeCheckout(queryClient: QueryClient, order: Order): void {
 
 export function reportCheckoutFailure({ code, message }: ApiErrorBody): void {
   if (isCheckoutOpen()) {
-    setPaymentFailure({ code, message });
+    setCheckoutFailure({ code, message });
   } else {
     showFlash('Your order was not placed', 'error', { description: message });
   }

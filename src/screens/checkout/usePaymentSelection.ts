@@ -43,11 +43,13 @@ function listChoices(
     .filter(type => availableTypes.includes(type))
     .map(type => {
       const label = type === 'card' ? 'New card' : PAYMENT_TYPE_LABELS[type];
+      const isAnotherAccount =
+        type === 'paypal' && savedMethods.some(method => method.type === type);
       return {
         id: type,
         type,
         isSaved: false,
-        label,
+        label: isAnotherAccount ? 'Another PayPal account' : label,
         shortLabel: label,
         description: TYPE_DESCRIPTIONS[type],
       };

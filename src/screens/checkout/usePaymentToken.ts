@@ -3,6 +3,7 @@ import type { CreatePaymentSessionRequest } from '../../../core/api/payments';
 import { ApiError } from '../../api/ApiError';
 import { useServices } from '../../context/ServicesContext';
 import {
+  isPaymentFailure,
   setPaymentPhase,
   usePaymentProgressStore,
 } from '../../store/checkoutStore';
@@ -15,7 +16,7 @@ export function usePaymentToken() {
   const abortController = useRef<AbortController>(null);
 
   useEffect(() => {
-    if (failure?.code.startsWith('payment_')) {
+    if (failure && isPaymentFailure(failure)) {
       unusedApproval.current = null;
     }
   }, [failure]);

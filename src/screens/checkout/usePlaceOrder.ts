@@ -10,13 +10,13 @@ import { queryKeys } from '../../queries/queryKeys';
 import {
   clearCheckoutAttempt,
   saveCheckoutAttempt,
-  setPaymentFailure,
+  setCheckoutFailure,
   setPaymentPhase,
   useCheckoutAttempt,
   usePaymentProgressStore,
 } from '../../store/checkoutStore';
 import { completeCheckout, reportCheckoutFailure } from './completeCheckout';
-import { COUPON_CHECK_KEY } from './useCouponError';
+import { COUPON_CHECK_KEY } from './useCouponCheck';
 import type { PaymentSelection } from './usePaymentSelection';
 import { usePaymentToken } from './usePaymentToken';
 
@@ -118,7 +118,7 @@ export function usePlaceOrder(cart: CartSummary, selection: PaymentSelection) {
     if (usePaymentProgressStore.getState().phase !== 'idle') {
       return;
     }
-    setPaymentFailure(null);
+    setCheckoutFailure(null);
     try {
       await approveAndSubmitOrder();
     } catch (error) {

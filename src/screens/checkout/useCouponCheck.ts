@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { ApiErrorBody } from '../../../core/api/common';
+import { calculateTotals } from '../../../core/pricing';
 import { ApiError } from '../../api/ApiError';
 import { useServices } from '../../context/ServicesContext';
 import type { CartSummary } from '../../hooks/useCartSummary';
@@ -9,7 +9,7 @@ import { setCartCoupon } from '../../store/cartStore';
 export const COUPON_CHECK_KEY = ['couponCheck'];
 
 /** Checks the cart's coupon with the server, since it may have been withdrawn or edited after it was applied. */
-export function useCouponError(cart: CartSummary): ApiErrorBody | null {
+export function useCouponCheck(cart: CartSummary) {
   const { api } = useServices();
   const request = cart.coupon && {
     code: cart.coupon.code,
@@ -29,7 +29,9 @@ export function useCouponError(cart: CartSummary): ApiErrorBody | null {
     }
   }, [currentCoupon]);
 
-  return error instanceof ApiError && error.code.startsWith('coupon_')
-    ? error
-    : cart.couponError;
+  if (error instanceof ApiError && error.code.startsWith('coupon_')) {
+    const totals = calculateTotals(cart.lines, cart.restaurant.taxRate, null);
+    return { cart: { ...cart, totals }, couponError: error };
+  }
+  return { cart, couponError: cart.couponError };
 }
