@@ -1,5 +1,5 @@
 import { defineConfig, mergeConfig } from 'vite';
-import { createBaseConfig } from '../../vite.app.config.mts';
+import { createBaseConfig } from '../../vite.app.config.mjs';
 
 /** The app's browser build, started from the dev entry. */
 export default defineConfig(environment =>

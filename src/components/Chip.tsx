@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TARGET_SIZE, radii, spacing } from '../theme';
+import { colors, MIN_TARGET_SIZE, radii } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable, { type TouchableProps } from './Touchable';

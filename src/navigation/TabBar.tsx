@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActiveOrderBar from '../components/ActiveOrderBar';
 import AppText from '../components/AppText';

@@ -6,6 +6,7 @@ interface Filters {
   terminal: string | null;
   openNow: boolean;
   dietaryTags: DietaryTag[];
+  /** Applies only while a flight is set. */
   sortByWalk: boolean;
 }
 
@@ -13,7 +14,7 @@ const DEFAULT_FILTERS: Filters = {
   terminal: null,
   openNow: false,
   dietaryTags: [],
-  sortByWalk: false,
+  sortByWalk: true,
 };
 
 export const useFilterStore = create(() => DEFAULT_FILTERS);

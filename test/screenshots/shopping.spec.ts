@@ -1,12 +1,11 @@
 import { getSampleItem } from '../../dev/sampleData';
-import { captureScreen, expect, test } from '../e2e/support/fixtures';
+import { captureScreen, test } from '../e2e/support/fixtures';
 import {
   addItem,
   applyCoupon,
   chooseAirport,
   fillCart,
   getButton,
-  getVisibleText,
   openCart,
   openItemSheet,
   openMenu,

@@ -17,7 +17,7 @@ import SkeletonList from '../../components/SkeletonList';
 import StatusBarBackground from '../../components/StatusBarBackground';
 import { useFilteredRestaurants } from '../../hooks/useFilteredRestaurants';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { memo, useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { resetFilters, useFilterStore } from '../../store/filterStore';
 import { colors, shadows, spacing } from '../../theme';
 import FlightCard from '../../wayfinding/FlightCard';

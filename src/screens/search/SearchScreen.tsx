@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ChipRow from '../../components/ChipRow';
 import DietaryChips from '../../components/DietaryChips';
 import Screen from '../../components/Screen';
