@@ -8,7 +8,11 @@ import {
 import { MAX_PLAN_BYTES } from '../../core/plans/planLimits';
 import { requireUser } from '../auth/accessControl';
 import { getAirport } from '../catalog/airports';
-import { sendSerializedJson, serializeJson } from '../catalog/serializedJson';
+import {
+  sendSerializedJson,
+  serializeJson,
+  type SerializedJson,
+} from '../catalog/serializedJson';
 import { createVersionedCache } from '../catalog/versionedCache';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
@@ -31,12 +35,10 @@ const overlayParamsSchema = idParamsSchema.extend({
 });
 
 function registerPublicRoutes(app: HttpApp, db: Database): void {
-  const planBodies = createVersionedCache({
-    loadValue: async airportId =>
-      serializeJson(await getUploadedPlan(db, airportId)),
-    maxSize: MAX_CACHED_PLAN_BYTES,
-    calculateSize: body => body.gzipBytes.length,
-  });
+  const planBodies = createVersionedCache<SerializedJson>(
+    MAX_CACHED_PLAN_BYTES,
+    body => body.gzipBytes.length,
+  );
 
   app.get(
     '/airports/:id/plan',
@@ -50,11 +52,12 @@ function registerPublicRoutes(app: HttpApp, db: Database): void {
     },
     async (request, reply) => {
       const { id, planVersion } = await getAirport(db, request.params.id);
-      return sendSerializedJson(
-        request,
-        reply,
-        await planBodies.getValue(id, String(planVersion)),
+      const body = await planBodies.getValue(
+        id,
+        String(planVersion),
+        async () => serializeJson(await getUploadedPlan(db, id)),
       );
+      return sendSerializedJson(request, reply, body);
     },
   );
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getSampleMenu } from '../../dev/sampleData';
 import { setFlight } from '../../src/store/flightStore';
-import { enterText, pressButton, pressControl } from './support/interactions';
+import { enterText, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 const { id: burgerId, airportId } = getSampleMenu('Runway Burger').restaurant;
@@ -34,10 +34,9 @@ test('a departed flight is forgotten', async () => {
   expect(await screen.findByText('Will I make my flight?')).toBeOnTheScreen();
 });
 
-test('sorting for the flight puts the counter nearest the gate first', async () => {
+test('with a flight, Home puts the counter nearest the gate first', async () => {
   await renderApp({ prepare: () => saveFlight('13:20', 'B39') });
   await screen.findByText('Comfortable · 1 min to gate B39');
-  await pressControl('checkbox', 'Best for my flight');
 
   const [firstCard] = screen
     .getAllByRole('button', { name: /min prep/ })

@@ -13,7 +13,6 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import TextField from '../../components/TextField';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { updateFilters } from '../../store/filterStore';
 import { setFlight, type Flight } from '../../store/flightStore';
 import { describeBoarding } from '../../wayfinding/flightText';
 import { useFlight } from '../../wayfinding/useFlight';
@@ -50,7 +49,6 @@ export default function FlightForm({ airport }: { airport: Airport }) {
 
   function saveAndClose(flight: Flight | null) {
     setFlight(airport.id, flight);
-    updateFilters({ sortByWalk: flight !== null });
     setIsSaved(true);
   }
 
