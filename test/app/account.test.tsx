@@ -64,7 +64,11 @@ describe('profile', () => {
 
 test('the notification switch saves the setting', async () => {
   const { controls } = await renderApp({ path: 'account', isSignedIn: true });
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(
+    await screen.findByLabelText('Notifications'),
+    'valueChange',
+    false,
+  );
   await waitFor(() => expect(controls.data.user.pushEnabled).toBe(false));
 });
 

@@ -78,7 +78,9 @@ function AccountSettings({ user }: { user: User }) {
           icon="log-out-outline"
           tone="neutral"
           title="Sign out"
-          onPress={confirmAndSignOut}
+          onPress={() => {
+            void confirmAndSignOut();
+          }}
         />
         <Divider />
         <ListRow

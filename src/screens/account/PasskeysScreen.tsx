@@ -54,7 +54,9 @@ function PasskeyCard({ passkey }: { passkey: Passkey }) {
             color="errorText"
             label={`Remove passkey ${passkey.name}`}
             disabled={removePasskey.isPending}
-            onPress={confirmAndRemove}
+            onPress={() => {
+              void confirmAndRemove();
+            }}
           />
         }
       />

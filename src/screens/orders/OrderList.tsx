@@ -82,7 +82,7 @@ export default function OrderList() {
   }
 
   function loadNextPage() {
-    if (pastQuery.hasNextPage && !pastQuery.isFetchingNextPage) {
+    if (pastQuery.hasNextPage && !pastQuery.isFetching) {
       void pastQuery.fetchNextPage();
     }
   }
@@ -107,7 +107,7 @@ export default function OrderList() {
           <Button
             label="Show older orders"
             variant="text"
-            loading={pastQuery.isFetchingNextPage}
+            loading={pastQuery.isFetching}
             onPress={loadNextPage}
           />
         ) : null

@@ -30,7 +30,9 @@ export default function CancelOrderButton({ orderId }: { orderId: string }) {
       size="small"
       disabled={isOffline}
       loading={cancelOrder.isPending}
-      onPress={confirmAndCancel}
+      onPress={() => {
+        void confirmAndCancel();
+      }}
     />
   );
 }
