@@ -7,7 +7,7 @@ export function registerPeriodicTask(
   intervalMs: number,
   task: () => Promise<void>,
 ): void {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   let activeRun: Promise<void> | undefined;
 
   function startRun(): void {

@@ -38,8 +38,6 @@ export async function startServer(
   const { settings, logger, clock } = dependencies;
   const pool = createPool(settings.databaseUrl, logger);
   const db = createDatabase(pool);
-  await migrateDatabase(db);
-
   const events = createEventBus(settings.databaseUrl, logger);
   const jobs = createJobQueue(pool, clock, logger);
   const mailer = createMailer(settings);
@@ -53,23 +51,26 @@ export async function startServer(
   };
 
   const app = await createHttpApp(context);
-  jobs.registerHandler(SEND_MAIL_JOB, mailer.sendMail);
-  for (const registerModule of modules) {
-    await registerModule(app, context);
+
+  async function stopServer(): Promise<void> {
+    await closeHttpApp(app);
+    await jobs.stop();
+    await events.stop();
+    await db.destroy();
   }
 
-  await events.start();
-  await jobs.start();
-  const url = await app.listen({ host: settings.host, port: settings.port });
-
-  return {
-    url,
-    context,
-    async stop() {
-      await closeHttpApp(app);
-      await jobs.stop();
-      await events.stop();
-      await db.destroy();
-    },
-  };
+  try {
+    await migrateDatabase(db);
+    jobs.registerHandler(SEND_MAIL_JOB, mailer.sendMail);
+    for (const registerModule of modules) {
+      await registerModule(app, context);
+    }
+    await events.start();
+    await jobs.start();
+    const url = await app.listen({ host: settings.host, port: settings.port });
+    return { url, context, stop: stopServer };
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
 }

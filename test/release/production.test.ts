@@ -5,7 +5,6 @@ import { createDatabase, createPool } from '../../server/database/database';
 import { createLogger } from '../../server/logger';
 import { createApiClient } from '../support/apiClient';
 import { readTablesAsText } from '../support/databaseText';
-import { buildDailyHours } from '../support/fixtures';
 import { connectLiveClient } from '../support/liveClient';
 import {
   buildOrderRequest,
@@ -17,6 +16,8 @@ import { startPayPalMock } from '../support/paypalMock';
 import { signInByEmailCode } from '../support/signIn';
 import { createTestDatabase } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
+import { collectPageErrors } from './support/collectPageErrors';
+import { openRestaurant } from './support/openRestaurant';
 import { createReleaseBuild, runProgram } from './support/releaseBuild';
 
 const BUILD_TIMEOUT_MS = 600_000;
@@ -49,35 +50,6 @@ async function startServers() {
   servers = await Promise.all(
     [0, 1].map(() => release.startServer(environment)),
   );
-}
-
-async function openRestaurant() {
-  const { body: airport } = await operator.post('/operator/airports', {
-    ...(await operator.get('/operator/airport-directory/JFK')).body,
-    code: 'JFK',
-    terminals: ['Terminal 4'],
-  });
-  const { body: restaurant } = await operator.post('/operator/restaurants', {
-    airportId: airport.id,
-    name: 'Test Kitchen',
-    cuisine: 'American',
-    terminal: 'Terminal 4',
-    pickupPoint: 'Pickup shelf',
-    pickupZone: 'after_security',
-    taxRate: 0.08875,
-    hours: buildDailyHours('00:00', '00:00'),
-  });
-  await operator.post(
-    `/partner/restaurants/${restaurant.id}/menu/import`,
-    'name,price\nBurger,12.00\n',
-    {
-      'content-type': 'text/csv',
-    },
-  );
-  await operator.patch(`/partner/restaurants/${restaurant.id}`, {
-    acceptingOrders: true,
-  });
-  return (await operator.get(`/restaurants/${restaurant.id}/menu`)).body;
 }
 
 async function placePaidOrder(serverIndex) {
@@ -120,7 +92,7 @@ beforeAll(async () => {
     { ...servers[1], inbox },
     'traveler@example.com',
   );
-  [item] = (await openRestaurant()).items;
+  [item] = (await openRestaurant(operator)).items;
 }, BUILD_TIMEOUT_MS);
 
 afterAll(async () => {
@@ -179,6 +151,18 @@ describe('the build', () => {
       expect(script.headers.get('content-encoding')).toBe('br');
     },
   );
+
+  test('runs the app in Chromium under its security policy', async () => {
+    const menuUrl = `${servers[0].url}/app/menu/${item.restaurantId}`;
+
+    expect(await collectPageErrors(menuUrl, item.name)).toEqual([]);
+  });
+
+  test('runs the console in Chromium under its security policy', async () => {
+    const consoleUrl = `${servers[0].url}/console/`;
+
+    expect(await collectPageErrors(consoleUrl, 'Sign in')).toEqual([]);
+  });
 
   test('renders a receipt with its own copy of the fonts', async () => {
     const { order } = await placePaidOrder(0);

@@ -40,11 +40,23 @@ export async function startTestServer(overrides: any = {}) {
     smtpUrl: inbox.url,
     ...overrides.settings,
   });
+
+  async function releaseResources() {
+    await inbox.stop();
+    if (!sharedDatabaseUrl) {
+      await dropDatabase(databaseUrl);
+    }
+  }
+
   const server = await startServer({
     settings,
     clock,
     paymentProcessor,
     logger: overrides.logger ?? createLogger(settings.logLevel),
+  }).catch(async error => {
+    // An open listener would keep Jest from exiting.
+    await releaseResources();
+    throw error;
   });
 
   return {
@@ -60,10 +72,7 @@ export async function startTestServer(overrides: any = {}) {
       clock.setTime(server.context.db, new Date(time).getTime()),
     async stop() {
       await server.stop();
-      await inbox.stop();
-      if (!sharedDatabaseUrl) {
-        await dropDatabase(databaseUrl);
-      }
+      await releaseResources();
     },
   };
 }

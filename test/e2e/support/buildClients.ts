@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 const VITE_CONFIGS = {
@@ -9,8 +10,10 @@ const VITE_CONFIGS = {
   console: 'vite.console.config.mts',
   pay: 'vite.payment.config.mts',
 };
+const LOCK_RETRY_DELAY_MS = 3_000;
+const LOCK_TIMEOUT_MS = 180_000;
 
-function buildClient(name: string, clientsDirectory: string) {
+function runViteBuild(name: string, clientsDirectory: string) {
   if (!VITE_CONFIGS[name]) {
     throw new Error(`E2E_CLIENTS names an unknown client "${name}"`);
   }
@@ -25,6 +28,22 @@ function buildClient(name: string, clientsDirectory: string) {
     ],
     { cwd: path.join(__dirname, '../../..') },
   );
+}
+
+/** Vite allows one build of a config at a time, so this waits for a concurrent test run's build. */
+async function buildClient(name: string, clientsDirectory: string) {
+  const deadline = Date.now() + LOCK_TIMEOUT_MS;
+  while (true) {
+    try {
+      return await runViteBuild(name, clientsDirectory);
+    } catch (error) {
+      const isLocked = String(error).includes('Found another Vite build');
+      if (!isLocked || Date.now() > deadline) {
+        throw error;
+      }
+      await sleep(LOCK_RETRY_DELAY_MS);
+    }
+  }
 }
 
 /** Global setup: builds the clients listed in E2E_CLIENTS, or all of them, and returns the teardown. */

@@ -38,6 +38,7 @@ const GUEST_OPERATIONS = [
   'POST /payment-webhook',
 ];
 const CREW_OPERATIONS = [
+  'GET /partner/orders/{id}',
   'GET /partner/restaurants/{id}',
   'GET /partner/restaurants/{id}/board',
   'GET /partner/restaurants/{id}/menu',

@@ -78,8 +78,8 @@ describe('a later release', () => {
   test('an older release refuses its database', async () => {
     await applyNextMigration(ADD_COLUMN);
 
-    await expect(migrateDatabase(db)).rejects.toThrow(
-      'Database migration failed',
-    );
+    await expect(
+      startTestServer({ settings: { databaseUrl } }),
+    ).rejects.toThrow('Database migration failed');
   });
 });
