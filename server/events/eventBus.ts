@@ -39,8 +39,8 @@ export function createEventBus(databaseUrl: string, logger: Logger) {
   const channelEmitter = new EventEmitter();
   const reconnectListeners: (() => void)[] = [];
   let client: Client | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
-  let probeTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let probeTimer: ReturnType<typeof setInterval> | undefined;
   let isListening = false;
   let isStopping = false;
 

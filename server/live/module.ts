@@ -51,6 +51,11 @@ export async function registerLiveModule(
 
   await app.register(websocket, {
     options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES },
+    // The default logs a client's malformed frame as a server error.
+    errorHandler(error, socket, request) {
+      request.log.debug({ err: error }, 'WebSocket failed');
+      socket.terminate();
+    },
     // The default waits for each closing handshake, which a phone without signal never completes.
     preClose(done) {
       this.websocketServer.clients.forEach(socket => socket.terminate());

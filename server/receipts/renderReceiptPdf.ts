@@ -24,6 +24,8 @@ import { describePickupLocation, listAmountRows } from './receiptContent';
 const LOGO_WIDTH = 34;
 const HALF_WIDTH = CONTENT_WIDTH / 2;
 const ITEM_COLUMN = { left: 32, width: 300 };
+// Heights that keep an item with its note, and the totals with the payment, on one page.
+const ITEM_HEIGHT = 72;
 const SUMMARY_HEIGHT = 230;
 
 function drawHeader(pdf: Pdf, order: Order): void {
@@ -95,7 +97,8 @@ function drawTableRow(
   ]);
 }
 
-function drawLine(pdf: Pdf, line: OrderLine): void {
+function drawItem(pdf: Pdf, line: OrderLine): void {
+  reserveHeight(pdf, ITEM_HEIGHT);
   drawTableRow(pdf, 'body', [
     String(line.quantity),
     line.name,
@@ -173,7 +176,7 @@ export function renderReceiptPdf(order: Order): Promise<Buffer> {
   drawTableRow(pdf, 'strong', ['Qty', 'Item', 'Each', 'Amount']);
   drawDivider(pdf, 7);
   for (const line of order.lines) {
-    drawLine(pdf, line);
+    drawItem(pdf, line);
   }
   if (order.note) {
     drawRow(pdf, [{ text: `Order note: ${order.note}`, style: 'caption' }], 8);
