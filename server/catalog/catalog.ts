@@ -7,13 +7,18 @@ import { createNotFoundError } from '../http/httpError';
 import { getAirport, listAirports } from './airports';
 import { createAirportVersionTracker } from './airportVersions';
 import { CATALOG_CHANGED_CHANNEL } from './catalogEvents';
-import { findItemsWithRestaurantVersion, getMenu } from './menuItems';
+import { findItemsWithRestaurantVersion, getMenuItemsJson } from './menuItems';
 import {
   getRestaurant,
+  getRestaurantAirportId,
   listAirportRestaurants,
   type VersionedRestaurant,
 } from './restaurants';
-import { type SerializedJson, serializeJson } from './serializedJson';
+import {
+  compressJson,
+  type SerializedJson,
+  serializeJson,
+} from './serializedJson';
 import { createVersionedCache } from './versionedCache';
 
 const MAX_CACHED_RESTAURANTS = 5_000;
@@ -39,32 +44,43 @@ export interface Catalog {
   expireVersions(): void;
 }
 
-function createCatalogCaches(db: Database) {
+interface RestaurantList {
+  body: SerializedJson;
+  entriesById: ReadonlyMap<string, VersionedRestaurant>;
+}
+
+async function loadRestaurantList(
+  db: Database,
+  airportId: string,
+): Promise<RestaurantList> {
+  const entries = await listAirportRestaurants(db, airportId);
   return {
-    airportList: createVersionedCache({
-      maxSize: 1,
-      calculateSize: () => 1,
-      loadValue: async () => serializeJson(await listAirports(db)),
-    }),
-    restaurantLists: createVersionedCache({
-      async loadValue(airportId) {
-        const entries = await listAirportRestaurants(db, airportId);
-        return {
-          body: serializeJson(entries.map(entry => entry.restaurant)),
-          entriesById: new Map(
-            entries.map(entry => [entry.restaurant.id, entry]),
-          ),
-        };
-      },
-      maxSize: MAX_CACHED_RESTAURANTS,
-      calculateSize: list => list.entriesById.size,
-    }),
-    menus: createVersionedCache({
-      loadValue: async restaurantId =>
-        serializeJson(await getMenu(db, restaurantId)),
-      maxSize: MAX_CACHED_MENU_BYTES,
-      calculateSize: body => body.gzipBytes.length,
-    }),
+    body: serializeJson(entries.map(entry => entry.restaurant)),
+    entriesById: new Map(entries.map(entry => [entry.restaurant.id, entry])),
+  };
+}
+
+async function loadMenu(
+  db: Database,
+  restaurant: Restaurant,
+): Promise<SerializedJson> {
+  const itemsJson = await getMenuItemsJson(db, restaurant.id);
+  return compressJson(
+    `{"restaurant":${JSON.stringify(restaurant)},"items":${itemsJson}}`,
+  );
+}
+
+function createCatalogCaches() {
+  return {
+    airportList: createVersionedCache<SerializedJson>(1, () => 1),
+    restaurantLists: createVersionedCache<RestaurantList>(
+      MAX_CACHED_RESTAURANTS,
+      list => list.entriesById.size,
+    ),
+    menus: createVersionedCache<SerializedJson>(
+      MAX_CACHED_MENU_BYTES,
+      body => body.gzipBytes.length,
+    ),
     airportIdsByRestaurantId: new LRUCache<string, string>({
       max: MAX_CACHED_RESTAURANTS,
     }),
@@ -72,7 +88,7 @@ function createCatalogCaches(db: Database) {
 }
 
 export function createCatalog(db: Database, events: EventBus): Catalog {
-  const caches = createCatalogCaches(db);
+  const caches = createCatalogCaches();
   const tracker = createAirportVersionTracker(db);
   events.subscribe(CATALOG_CHANGED_CHANNEL, tracker.expireSnapshot);
 
@@ -107,13 +123,15 @@ export function createCatalog(db: Database, events: EventBus): Catalog {
 
   async function getRestaurantList(airportId: string) {
     const version = await getAirportVersion(airportId);
-    return caches.restaurantLists.getValue(airportId, version);
+    return caches.restaurantLists.getValue(airportId, version, () =>
+      loadRestaurantList(db, airportId),
+    );
   }
 
   async function getAirportId(restaurantId: string): Promise<string> {
     let airportId = caches.airportIdsByRestaurantId.get(restaurantId);
     if (!airportId) {
-      airportId = (await getRestaurant(db, restaurantId)).airportId;
+      airportId = await getRestaurantAirportId(db, restaurantId);
       caches.airportIdsByRestaurantId.set(restaurantId, airportId);
     }
     return airportId;
@@ -128,13 +146,24 @@ export function createCatalog(db: Database, events: EventBus): Catalog {
     );
   }
 
+  async function getCachedRestaurant(
+    restaurantId: string,
+  ): Promise<Restaurant> {
+    return (await getVersionedRestaurant(restaurantId)).restaurant;
+  }
+
   return {
     getAirportVersion,
+    getCachedRestaurant,
     expireVersions: tracker.expireSnapshot,
 
     async getSerializedAirports() {
       const versions = await tracker.getVersions();
-      return caches.airportList.getValue('all', [...versions.values()].join());
+      return caches.airportList.getValue(
+        'all',
+        [...versions.values()].join(),
+        async () => serializeJson(await listAirports(db)),
+      );
     },
 
     async getSerializedRestaurants(airportId) {
@@ -142,12 +171,12 @@ export function createCatalog(db: Database, events: EventBus): Catalog {
     },
 
     async getSerializedMenu(restaurantId) {
-      const { version } = await getVersionedRestaurant(restaurantId);
-      return caches.menus.getValue(restaurantId, version);
-    },
-
-    async getCachedRestaurant(restaurantId) {
-      return (await getVersionedRestaurant(restaurantId)).restaurant;
+      const { restaurant, version } = await getVersionedRestaurant(
+        restaurantId,
+      );
+      return caches.menus.getValue(restaurant.id, version, () =>
+        loadMenu(db, restaurant),
+      );
     },
 
     async getCurrentItems(restaurantId, itemIds) {

@@ -1,5 +1,10 @@
+import { sql } from 'kysely';
 import type { Menu, MenuItem } from '../../core/api/menus';
-import { buildImageUrl, getImageId } from '../../core/imageUrls';
+import {
+  buildImageUrl,
+  getImageId,
+  IMAGE_PATH_PREFIX,
+} from '../../core/imageUrls';
 import type { Database } from '../database/database';
 import { createNotFoundError } from '../http/httpError';
 import { getRestaurant } from './restaurants';
@@ -29,22 +34,37 @@ export function mapItemRow<Row extends { imageId: string | null }>({
   return { ...fields, imageUrl: imageId && buildImageUrl(imageId) };
 }
 
-/** In display order. A category is sorted by the position of its first item. */
+/**
+ * A JSON array of MenuItem in display order, in which a category sorts by its
+ * first item. PostgreSQL serializes it, so filling the cache allocates no item objects.
+ */
+export async function getMenuItemsJson(
+  db: Database,
+  restaurantId: string,
+): Promise<string> {
+  const { rows } = await sql<{ json: string }>`
+    SELECT array_to_json(ARRAY(
+      SELECT item
+      FROM menu_items, LATERAL (
+        SELECT
+          id, restaurant_id AS "restaurantId", category, name, description,
+          price_cents AS "priceCents", ${IMAGE_PATH_PREFIX} || image_id AS "imageUrl",
+          sold_out AS "soldOut", modifier_groups AS "modifierGroups",
+          dietary_tags AS "dietaryTags", allergens
+      ) AS item
+      WHERE restaurant_id = ${restaurantId}
+      ORDER BY
+        min(position) OVER (PARTITION BY item.category), item.category,
+        position, item.name, item.id
+    ))::text AS json`.execute(db);
+  return rows[0]?.json ?? '[]';
+}
+
 export async function listMenuItems(
   db: Database,
   restaurantId: string,
 ): Promise<MenuItem[]> {
-  const rows = await selectMenuItems(db)
-    .where('restaurantId', '=', restaurantId)
-    .orderBy(eb =>
-      eb.fn.min('position').over(window => window.partitionBy('category')),
-    )
-    .orderBy('category')
-    .orderBy('position')
-    .orderBy('name')
-    .orderBy('id')
-    .execute();
-  return rows.map(mapItemRow);
+  return JSON.parse(await getMenuItemsJson(db, restaurantId));
 }
 
 export async function getMenu(

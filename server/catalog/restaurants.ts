@@ -69,6 +69,18 @@ export async function getRestaurant(
   return mapRestaurantRow(row).restaurant;
 }
 
+export async function getRestaurantAirportId(
+  db: Database,
+  restaurantId: string,
+): Promise<string> {
+  const { airportId } = await db
+    .selectFrom('restaurants')
+    .select('airportId')
+    .where('id', '=', restaurantId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('restaurant'));
+  return airportId;
+}
+
 /** Sorted by name. Unknown ids are omitted. */
 export async function listRestaurantsByIds(
   db: Database,

@@ -4,7 +4,7 @@ import { createVersionedCache } from '../catalog/versionedCache';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { findMatches, type SearchTerm } from './findMatches';
-import { findCorrections, loadVocabulary } from './vocabulary';
+import { findCorrections, loadVocabulary, type Vocabulary } from './vocabulary';
 
 // About 300 bytes each.
 const MAX_CACHED_WORDS = 40_000;
@@ -28,11 +28,10 @@ async function parseTerms(db: Database, query: string): Promise<SearchTerm[]> {
 }
 
 export function createAirportSearch({ db, catalog }: ServerContext) {
-  const vocabularies = createVersionedCache({
-    loadValue: (airportId: string) => loadVocabulary(db, airportId),
-    maxSize: MAX_CACHED_WORDS,
-    calculateSize: vocabulary => vocabulary.size,
-  });
+  const vocabularies = createVersionedCache<Vocabulary>(
+    MAX_CACHED_WORDS,
+    vocabulary => vocabulary.size,
+  );
 
   /** Corrects typos only when the query as typed finds nothing, so "rice" never finds "ice". */
   return async function searchAirport(
@@ -53,6 +52,7 @@ export function createAirportSearch({ db, catalog }: ServerContext) {
     const vocabulary = await vocabularies.getValue(
       search.airportId,
       airportVersion,
+      () => loadVocabulary(db, search.airportId),
     );
     const correctedTerms = terms.map(({ prefix, alternatives }) => ({
       prefix,

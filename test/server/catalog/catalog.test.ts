@@ -184,13 +184,11 @@ describe('freshness', () => {
 describe('the versioned cache', () => {
   function createCache(entrySize) {
     const loadValue = jest.fn(async id => ({ id }));
+    const cache = createVersionedCache(2, () => entrySize);
     return {
       loadValue,
-      ...createVersionedCache({
-        maxSize: 2,
-        calculateSize: () => entrySize,
-        loadValue,
-      }),
+      getValue: (id, version) =>
+        cache.getValue(id, version, () => loadValue(id)),
     };
   }
 
