@@ -12,6 +12,8 @@ import {
 import { normalizeWords } from './columnMapping';
 
 const MAX_QUOTED_LENGTH = 40;
+// A spreadsheet's Scientific format, such as 1.25E+01.
+const SCIENTIFIC_PATTERN = /^\d\.\d+E[+-]\d\d$/;
 const YES_PATTERN = /^(yes|y|true|1|x)$/i;
 const NO_PATTERN = /^(no|n|false|0)$/i;
 const NOT_STATED_PATTERN = /^(|-|n\/?a|null|unknown|not stated)$/i;
@@ -55,7 +57,9 @@ export function parsePriceCell(cell: string, header: string): number {
     }
     return Number(cell);
   }
-  const cents = parseDollars(cell);
+  const cents = parseDollars(
+    SCIENTIFIC_PATTERN.test(cell) ? String(Number(cell)) : cell,
+  );
   if (cents === null) {
     const hasSeveralAmounts = /\d[^\d.,]\D*\d|\d, \D*\d/.test(
       shortenCell(cell),

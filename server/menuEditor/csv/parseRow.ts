@@ -81,12 +81,12 @@ export function parseRow(
   }
 
   const values: RowValues = Object.assign({}, ...cellValues);
+  if (!values.id && TOTALS_ROW_NAME.test(values.name || row.cells[0] || '')) {
+    throw new RowError('This looks like a row of totals. Delete it.');
+  }
   const result = newItemSchema.safeParse(values);
   if (!result.success) {
     throw new RowError(result.error.issues[0]?.message);
-  }
-  if (TOTALS_ROW_NAME.test(result.data.name) && !values.id) {
-    throw new RowError('This looks like a row of totals. Delete it.');
   }
   return { itemId: values.id, fields: result.data };
 }

@@ -11,9 +11,12 @@ import { detectColumnMapping } from './columnMapping';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 30;
+// Longer than the longest exported row.
+const CHUNK_LENGTH = 256 * 1024;
 const MAX_COLUMNS = 200;
 // Includes the empty rows.
 const MAX_ROWS = 5 * MAX_MENU_ITEMS;
+const TOO_MANY_ROWS_MESSAGE = `This file has too many rows. ${MENU_TOO_LARGE_MESSAGE}`;
 
 export interface TableRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -33,25 +36,55 @@ function createTooLargeError(message: string): HttpError {
   return new HttpError(413, 'too_large', message);
 }
 
-/** `rows` omits the empty ones among the first `maxRowCount`. */
-function parseRows(text: string, delimiter: string, maxRowCount: number) {
-  const { data, errors, meta } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    preview: maxRowCount,
-    fastMode: false,
-  });
+/** Omits the empty rows. */
+function convertToRows(
+  { data, errors }: Papa.ParseResult<string[]>,
+  firstRowNumber: number,
+): TableRow[] {
   const errorIndexes = new Set(errors.map(error => error.row));
-  const rows: TableRow[] = data
+  return data
     .map((cells, index) => ({
-      rowNumber: index + 1,
+      rowNumber: firstRowNumber + index,
       cells: cells
         .slice(0, MAX_COLUMNS + 1)
         .map(cell => unescapeFormula(cell.trim())),
       hasQuoteError: errorIndexes.has(index),
     }))
     .filter(row => row.cells.some(Boolean));
-  return { rows, isTruncated: meta.truncated };
+}
+
+function parseSampleRows(text: string, delimiter: string): TableRow[] {
+  const result = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+    delimiter,
+    preview: SAMPLE_ROW_COUNT,
+  });
+  return convertToRows(result, 1);
+}
+
+/** Parses in chunks, so a file past a limit is refused before the rest of it is parsed. */
+function parseAllRows(text: string, delimiter: string): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowCount = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    chunkSize: CHUNK_LENGTH,
+    chunk(result: Papa.ParseResult<string[]>) {
+      if (result.data.length === 0) {
+        throw createTooLargeError(
+          `Row ${
+            rowCount + 1
+          } is too long, or has a quotation mark that is never closed.`,
+        );
+      }
+      if (rowCount + result.data.length > MAX_ROWS) {
+        throw createTooLargeError(TOO_MANY_ROWS_MESSAGE);
+      }
+      rows.push(...convertToRows(result, rowCount + 1));
+      rowCount += result.data.length;
+    },
+    complete() {},
+  });
+  return rows;
 }
 
 function assessRow(row: TableRow, followingRows: TableRow[]) {
@@ -76,12 +109,7 @@ function assessRow(row: TableRow, followingRows: TableRow[]) {
  */
 function findTableStart(text: string) {
   const [start] = DELIMITERS.flatMap(delimiter => {
-    const { rows } = parseRows(
-      text.slice(0, SAMPLE_LENGTH),
-      delimiter,
-      SAMPLE_ROW_COUNT,
-    );
-    return rows
+    return parseSampleRows(text, delimiter)
       .filter(row => row.cells.filter(Boolean).length > 1)
       .map((row, index, wideRows) => ({
         delimiter,
@@ -123,7 +151,7 @@ function decodeText(file: Buffer): string {
 export function readTable(file: Buffer): Table {
   const text = decodeText(file);
   const { delimiter, row: firstRow, isHeader } = findTableStart(text);
-  const { rows: allRows, isTruncated } = parseRows(text, delimiter, MAX_ROWS);
+  const allRows = parseAllRows(text, delimiter);
   const headerText = firstRow.cells.join();
   const rows = isHeader
     ? allRows.filter(
@@ -132,10 +160,8 @@ export function readTable(file: Buffer): Table {
           (row.hasQuoteError || row.cells.join() !== headerText),
       )
     : allRows;
-  if (isTruncated || rows.length > MAX_MENU_ITEMS) {
-    throw createTooLargeError(
-      `This file has too many rows. ${MENU_TOO_LARGE_MESSAGE}`,
-    );
+  if (rows.length > MAX_MENU_ITEMS) {
+    throw createTooLargeError(TOO_MANY_ROWS_MESSAGE);
   }
   return {
     headerRowNumber: isHeader ? firstRow.rowNumber : null,

@@ -25,6 +25,7 @@ test.each([
   ['empty rows', '\n,\nname,price\n\n , \nTea,2.30\n,\n\n'],
   ['mixed line endings', 'name,price\r\nTea,2.30\r\n\n\r'],
   ['a repeated header', 'name,price\nTea,2.30\nname,price'],
+  ['scientific notation', 'name,price\nTea,2.30E+00'],
   ['a column of cents', 'name,priceCents\nTea,230'],
 ])('reads a file with %s', (_kind, csv) => {
   expect(planCsv(csv)).toMatchObject({
@@ -124,6 +125,11 @@ test.each([
   ['UTF-16', Buffer.from('name,price\nTea,2.30', 'utf16le'), /CSV UTF-8/],
   ['a single column', 'name\nTea', /no columns/],
   ['too many columns', `name,price${',x'.repeat(199)}`, /200 columns/],
+  [
+    'an oversize row',
+    `name,price\n"${'a'.repeat(600_000)}`,
+    /Row 2 is too long/,
+  ],
   ['too many items', `name,price${'\nTea,1'.repeat(10_001)}`, /too many rows/],
   [
     'too many empty rows',
@@ -132,4 +138,19 @@ test.each([
   ],
 ])('refuses a whole file for %s', (_kind, file, message) => {
   expect(() => planCsv(file)).toThrow(message);
+});
+
+test('reads quoted rows and numbers them across the chunks of a large file', () => {
+  const description = `"${'Say ""hi"",\n'.repeat(20)}"`;
+  const rows = Array.from(
+    { length: 3000 },
+    (_, index) => `Dish ${index},1,${description}`,
+  );
+  const plan = planCsv(
+    ['name,price,description', ...rows, '"Tea,1,'].join('\n'),
+  );
+  expect(plan.items).toHaveLength(3000);
+  expect(plan.problems).toEqual([
+    { row: 3002, message: expect.stringContaining('quotation mark') },
+  ]);
 });
