@@ -29,6 +29,8 @@ export function useCatalogMutation<Variables, Data>(
   sendRequest: (variables: Variables) => Promise<{ data: Data }>,
 ) {
   return useMutation({
+    // Mutations that share a scope are sent in order, so the last tap wins.
+    scope: { id: restaurantId },
     mutationFn: async (variables: Variables) =>
       (await sendRequest(variables)).data,
     onSuccess: () =>

@@ -71,10 +71,10 @@
 .groups {
   display: grid;
   flex-basis: 100%;
-  gap: 4px;
+  gap: 8px;
   min-width: 0;
   margin: 0 8px 4px 68px;
-  padding: 12px 16px 16px;
+  padding: 12px 16px 8px;
   border-radius: var(--radius-control);
   background: var(--page);
 }

@@ -1,9 +1,11 @@
-import { add, closeOutline, copyOutline } from 'ionicons/icons';
+import { add, closeOutline } from 'ionicons/icons';
 import type { OpeningPeriod } from '../../../../core/api/restaurants';
 import { MAX_PERIODS_PER_DAY } from '../../../../core/api/restaurantSettings';
 import { WEEKDAY_NAMES } from '../../../../core/weekdays';
 import Badge from '../../components/Badge';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
 import Switch from '../../components/Switch';
 import TextField from '../../components/TextField';
 import styles from './Settings.module.css';
@@ -85,19 +87,22 @@ export default function DayHours({
         ))}
       </div>
       {isOpen && (
-        <div>
+        <Row gap={0}>
           <IconButton
             icon={add}
             label={`Add a period on ${dayName}`}
             disabled={periods.length >= MAX_PERIODS_PER_DAY}
             onClick={() => onChange([...periods, { day, open: '', close: '' }])}
           />
-          <IconButton
-            icon={copyOutline}
-            label={`Copy ${dayName} to all days`}
+          <Button
+            variant="ghost"
+            className={styles.copyButton}
+            aria-label={`Copy ${dayName} to all days`}
             onClick={onCopyToAllDays}
-          />
-        </div>
+          >
+            To all days
+          </Button>
+        </Row>
       )}
     </div>
   );

@@ -19,7 +19,7 @@ export default function OrderingCard() {
         />
         <TextField
           label="Orders per 15 minutes"
-          hint="A full pickup time is no longer offered."
+          hint="Full pickup times are not offered."
           placeholder="No limit"
           inputMode="numeric"
           error={errors.slotOrderLimit?.message}
@@ -27,7 +27,7 @@ export default function OrderingCard() {
         />
         <TextField
           label="Tax rate (%)"
-          hint="Added at checkout, after any discount."
+          hint="Applied after any discount."
           inputMode="decimal"
           error={errors.taxRate?.message}
           {...register('taxRate')}

@@ -5,6 +5,11 @@
   gap: 16px;
 }
 
+.layout > section {
+  position: sticky;
+  top: 16px;
+}
+
 /* Keeps a focused field clear of the save bar. */
 .layout :is(input, select, button) {
   scroll-margin-bottom: 104px;
@@ -37,7 +42,7 @@
 
 .day {
   display: grid;
-  grid-template-columns: 136px minmax(0, 1fr) 88px;
+  grid-template-columns: 136px minmax(0, 1fr) auto;
   align-items: start;
   gap: 8px;
   padding: 8px 0;
@@ -66,6 +71,16 @@
   width: 132px;
   padding-right: 6px;
   padding-left: 10px;
+}
+
+.period > button {
+  margin: 0 -8px;
+}
+
+button.copyButton {
+  padding: 0 8px;
+  color: var(--brand-text);
+  font-size: 0.75rem;
 }
 
 .menuLink {

@@ -24,7 +24,7 @@ const COLUMNS: TableColumn<ImportedItem>[] = [
       <>
         <strong>{item.name}</strong>
         <small>
-          {item.changes ? `Changes ${item.changes}` : item.description}
+          {item.changes ? `Changes: ${item.changes}` : item.description}
         </small>
       </>
     ),

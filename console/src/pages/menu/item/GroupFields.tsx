@@ -21,10 +21,18 @@ export default function GroupFields({
   onMove,
   onRemove,
 }: GroupFieldsProps) {
-  const { register, formState } = useFormContext<ItemFormInputs>();
+  const { register, getValues, setValue, formState } =
+    useFormContext<ItemFormInputs>();
   const path = `modifierGroups.${groupIndex}` as const;
   const errors = formState.errors.modifierGroups?.[groupIndex];
   const name = `group ${groupIndex + 1}`;
+
+  function syncMinimum() {
+    const { required, min } = getValues(path);
+    if (Number(min) <= 1) {
+      setValue(`${path}.min`, required ? '1' : '0');
+    }
+  }
 
   return (
     <div role="group" aria-label={`Option ${name}`} className={styles.group}>
@@ -37,7 +45,10 @@ export default function GroupFields({
           {...register(`${path}.name`)}
         />
         <div className={styles.unlabeledControls}>
-          <CheckboxField label="Required" {...register(`${path}.required`)} />
+          <CheckboxField
+            label="Required"
+            {...register(`${path}.required`, { onChange: syncMinimum })}
+          />
         </div>
         <TextField
           label="Minimum"
