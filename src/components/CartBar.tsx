@@ -4,10 +4,9 @@ import { formatCents } from '../../core/money';
 import { calculateSubtotalCents } from '../../core/pricing';
 import { formatCount } from '../../core/text';
 import { countItems, useCartStore } from '../store/cartStore';
-import { colors, radii, shadows, spacing } from '../theme';
+import { colors, radii, spacing } from '../theme';
 import AppText from './AppText';
-import RemoteImage from './RemoteImage';
-import Touchable from './Touchable';
+import RestaurantBar from './RestaurantBar';
 
 /** Renders nothing while the cart is empty. */
 export default function CartBar() {
@@ -21,39 +20,22 @@ export default function CartBar() {
   const subtotal = formatCents(calculateSubtotalCents(lines));
 
   return (
-    <Touchable
-      aria-label={`View cart: ${itemCount} from ${restaurant.name}, ${subtotal}`}
+    <RestaurantBar
+      restaurant={restaurant}
+      caption={`${itemCount} · ${subtotal}`}
+      label={`View cart: ${itemCount} from ${restaurant.name}, ${subtotal}`}
       onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
-      style={styles.bar}
     >
-      <RemoteImage path={restaurant.imageUrl} style={styles.image} />
-      <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1}>
-          {restaurant.name}
-        </AppText>
-        <AppText variant="caption">{`${itemCount} · ${subtotal}`}</AppText>
-      </View>
       <View style={styles.action}>
         <AppText variant="label" color="onFill" align="center">
           View cart
         </AppText>
       </View>
-    </Touchable>
+    </RestaurantBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
-  },
-  image: { width: 48, height: 48, borderRadius: radii.thumbnail },
-  text: { flex: 1 },
   action: {
     justifyContent: 'center',
     minHeight: 48,

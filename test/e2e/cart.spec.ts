@@ -6,6 +6,7 @@ import {
   getButton,
   getVisibleText,
   openCart,
+  openCheckout,
   openItemSheet,
   openMenu,
 } from './support/shopping';
@@ -120,6 +121,22 @@ test('check 12: offline, the Cart shows the banner, stays editable and disables 
 
   await page.context().setOffline(false);
   await expect(payButton).toBeEnabled();
+});
+
+test("check 12: offline, Checkout's Pay button is disabled", async ({
+  page,
+  traveler,
+}) => {
+  await fillCart(page);
+  await openCheckout(page);
+  const payButton = getButton(page, 'Pay $');
+  await expect(payButton).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(payButton).toBeDisabled();
+  await payButton.click({ force: true });
+  expect((await traveler.get('/orders')).body.orders).toEqual([]);
 });
 
 test('lines, notes, pickup time and coupon survive a restart', async ({

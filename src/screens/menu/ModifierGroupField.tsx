@@ -61,7 +61,7 @@ export default function ModifierGroupField({
     <View style={styles.group}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={3} variant="subheading">
+          <AppText role="heading" aria-level={2} variant="subheading">
             {group.name}
           </AppText>
           <AppText color="secondary">{describeSelectionRule(group)}</AppText>
