@@ -34,5 +34,8 @@ export function containsWord(
   const pattern = [...word]
     .map(character => `[${LETTER_VARIANTS.get(character) ?? character}]`)
     .join('');
-  return sql`${text} ~ ${pattern}`;
+  // Most text is ASCII, where LIKE gives the same answer in a fraction of the time.
+  return sql`CASE WHEN octet_length(${text}) = length(${text})
+    THEN lower(${text} COLLATE "C") LIKE ${`%${word}%`}
+    ELSE ${text} ~ ${pattern} END`;
 }

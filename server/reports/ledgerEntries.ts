@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { ACCEPT_TIMEOUT_MS } from '../../core/pickup';
-import type { ReportPeriod } from './reportPeriod';
+import type { TimeRange } from './reportPeriod';
 
 interface LedgerEntry {
   kind: 'sale' | 'refund';
@@ -14,38 +14,33 @@ const ACCEPT_TIMEOUT = sql`interval ${sql.lit(
 )}`;
 
 /**
- * A subquery with one row per charge and per refund in `period`. The daily
+ * A subquery with one row per charge and per refund in a time range. The daily
  * figures and the CSV both read it, so their totals agree.
  */
 export function selectLedgerEntries(
   restaurantId: string,
-  period: ReportPeriod,
+  { startsAt, endsAt }: TimeRange,
 ) {
-  function isInScope(timeColumn: string) {
-    const time = sql.ref(timeColumn);
-    return sql`restaurant_id = ${restaurantId} AND ${time} >= ${period.startsAt} AND ${time} < ${period.endsAt}`;
-  }
-
   // An order placed while the restaurant is closed starts waiting at the next opening.
   const acceptedOrders = sql`
     SELECT 'sale' AS kind, accepted_at AS occurred_at, ${ORDER_COLUMNS},
-      greatest(accepted_at - accept_deadline_at + ${ACCEPT_TIMEOUT}, interval '0') AS accept_duration,
+      accepted_at - least(accepted_at, accept_deadline_at - ${ACCEPT_TIMEOUT}) AS accept_duration,
       CASE WHEN pickup_type = 'asap' THEN ready_at - accepted_at END AS ready_duration
     FROM orders
-    WHERE ${isInScope('accepted_at')}`;
+    WHERE restaurant_id = ${restaurantId} AND accepted_at >= ${startsAt} AND accepted_at < ${endsAt}`;
 
-  // A capture can succeed after its order was cancelled; the refund then needs this charge to offset.
-  const chargesWithoutAcceptance = sql`
-    SELECT 'sale', captured_at, ${ORDER_COLUMNS}, NULL::interval, NULL::interval
-    FROM payments JOIN orders ON orders.id = payments.order_id
-    WHERE ${isInScope(
-      'captured_at',
-    )} AND state IN ('refunding', 'refunded') AND accepted_at IS NULL`;
+  // A capture can succeed after its order was cancelled. That charge has no acceptance, so it is listed here.
+  const refundedOrders = sql`
+    SELECT kind, occurred_at, ${ORDER_COLUMNS}, NULL::interval, NULL::interval
+    FROM orders
+    JOIN payments ON payments.order_id = orders.id
+    CROSS JOIN LATERAL (VALUES
+      ('sale', CASE WHEN accepted_at IS NULL THEN coalesce(captured_at, refunded_at) END),
+      ('refund', refunded_at)
+    ) AS entry (kind, occurred_at)
+    WHERE restaurant_id = ${restaurantId} AND status IN ('cancelled', 'rejected', 'failed')
+      AND state IN ('refunding', 'refunded') AND coalesce(refunded_at, 'infinity') >= ${startsAt}
+      AND occurred_at >= ${startsAt} AND occurred_at < ${endsAt}`;
 
-  const refunds = sql`
-    SELECT 'refund', refunded_at, ${ORDER_COLUMNS}, NULL::interval, NULL::interval
-    FROM payments JOIN orders ON orders.id = payments.order_id
-    WHERE ${isInScope('refunded_at')}`;
-
-  return sql<LedgerEntry>`(${acceptedOrders} UNION ALL ${chargesWithoutAcceptance} UNION ALL ${refunds})`;
+  return sql<LedgerEntry>`(${acceptedOrders} UNION ALL ${refundedOrders})`;
 }

@@ -13,7 +13,7 @@ import {
   mapRecordToOrder,
 } from '../orders/orderRecords';
 import { searchOrderHistory } from './orderHistory';
-import { listPaymentsCsvRows, PAYMENTS_CSV_HEADER } from './paymentsCsv';
+import { generatePaymentsCsvBatches, PAYMENTS_CSV_HEADER } from './paymentsCsv';
 import { buildReportPeriod } from './reportPeriod';
 import { buildSalesReport } from './salesReport';
 
@@ -93,7 +93,7 @@ export function registerReportsModule(
         reply,
         `payments-${query.from}-to-${query.to}.csv`,
         PAYMENTS_CSV_HEADER,
-        await listPaymentsCsvRows(db, restaurant, period),
+        generatePaymentsCsvBatches(db, restaurant, period),
       );
     },
   );

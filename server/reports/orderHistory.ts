@@ -9,16 +9,20 @@ import { mapRowToOrder, selectOrderRows } from '../orders/orderRecords';
 import type { ReportPeriod } from './reportPeriod';
 
 const PAGE_SIZE = 50;
-const SEARCHED_COLUMNS = ['pickupCode', 'customerName', 'couponCode'];
 
-/** A phone number matches whatever separators it was saved with. */
+// A regular expression costs several times more per row than LIKE, so LIKE goes first where it can.
 function buildWordConditions(word: string): Expression<SqlBool>[] {
-  const conditions = SEARCHED_COLUMNS.map(column =>
-    containsWord(sql.ref(column), word),
-  );
-  return /^\d+$/.test(word)
-    ? [...conditions, sql`customer_phone ~ ${[...word].join('\\D*')}`]
-    : conditions;
+  const codePattern = `%${word.toUpperCase()}%`;
+  const digits = /^\d+$/.test(word) ? [...word] : null;
+  return [
+    sql`pickup_code LIKE ${codePattern}`,
+    sql`coupon_code LIKE ${codePattern}`,
+    digits
+      ? sql`(customer_phone LIKE ${`%${digits.join(
+          '%',
+        )}%`} AND customer_phone ~ ${digits.join('\\D*')})`
+      : containsWord(sql.ref('customerName'), word),
+  ];
 }
 
 function selectMatchingOrderIds(

@@ -4,7 +4,10 @@ import { PAYMENT_TYPE_LABELS } from '../../core/paymentSummary';
 import { convertToWallTime } from '../../core/time';
 import type { Database } from '../database/database';
 import { selectLedgerEntries } from './ledgerEntries';
-import type { ReportPeriod } from './reportPeriod';
+import { type ReportPeriod, splitPeriod, type TimeRange } from './reportPeriod';
+import { buildSalesReport } from './salesReport';
+
+const ORDERS_PER_BATCH = 1_000;
 
 export const PAYMENTS_CSV_HEADER = [
   'Date',
@@ -24,14 +27,13 @@ export const PAYMENTS_CSV_HEADER = [
   'Capture ID',
 ];
 
-/** One row per charge and per refund. Refunds are negative, so the Total column sums to the money kept. */
-export async function listPaymentsCsvRows(
+async function listCsvRows(
   db: Database,
   restaurant: Restaurant,
-  period: ReportPeriod,
+  timeRange: TimeRange,
 ): Promise<(string | null)[][]> {
   const entries = await db
-    .selectFrom(selectLedgerEntries(restaurant.id, period).as('entries'))
+    .selectFrom(selectLedgerEntries(restaurant.id, timeRange).as('entries'))
     .innerJoin('orders', 'orders.id', 'entries.orderId')
     .innerJoin('payments', 'payments.orderId', 'entries.orderId')
     .select([
@@ -78,4 +80,20 @@ export async function listPaymentsCsvRows(
       entry.captureId,
     ];
   });
+}
+
+/**
+ * Yields one row per charge and per refund, in batches that keep memory use and
+ * event loop pauses small. Refunds are negative, so Total sums to the money kept.
+ */
+export async function* generatePaymentsCsvBatches(
+  db: Database,
+  restaurant: Restaurant,
+  period: ReportPeriod,
+) {
+  const { totals } = await buildSalesReport(db, restaurant.id, period);
+  const batchCount = Math.floor(totals.orderCount / ORDERS_PER_BATCH) + 1;
+  for (const timeRange of splitPeriod(period, batchCount)) {
+    yield await listCsvRows(db, restaurant, timeRange);
+  }
 }

@@ -8,14 +8,14 @@ export async function copyOrder(
 ) {
   await sql`
     WITH copies AS (
-      SELECT gen_random_uuid() AS id, minutes * interval '1 minute' AS shift
-      FROM unnest(${minuteOffsets}::float8[]) AS minutes
+      SELECT gen_random_uuid() AS id, copy_number, minutes * interval '1 minute' AS shift
+      FROM unnest(${minuteOffsets}::float8[]) WITH ORDINALITY AS offsets (minutes, copy_number)
     ), inserted_orders AS (
       INSERT INTO orders
       SELECT copy.* FROM orders, copies, jsonb_populate_record(orders, jsonb_build_object(
         'id', copies.id,
         'idempotency_key', copies.id,
-        'pickup_code', upper(left(translate(encode(uuid_send(copies.id), 'base64'), '+/', ''), 6)),
+        'pickup_code', left(pickup_code, 3) || upper(lpad(to_hex(copy_number), 3, '0')),
         'created_at', created_at + shift,
         'pickup_at', pickup_at + shift,
         'ready_estimate_at', ready_estimate_at + shift,

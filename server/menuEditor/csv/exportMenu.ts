@@ -47,10 +47,13 @@ const COLUMNS: [field: CsvField, formatCell: (item: MenuItem) => string][] = [
 ];
 
 export function sendMenuCsv(reply: FastifyReply, menu: Menu): FastifyReply {
+  const rows = menu.items.map(item =>
+    COLUMNS.map(([, formatCell]) => formatCell(item)),
+  );
   return sendCsvFile(
     reply,
     `${menu.restaurant.name} menu.csv`,
     COLUMNS.map(([field]) => CSV_FIELD_LABELS[field]),
-    menu.items.map(item => COLUMNS.map(([, formatCell]) => formatCell(item))),
+    [rows],
   );
 }

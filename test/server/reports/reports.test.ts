@@ -204,6 +204,16 @@ describe('payments CSV', () => {
     );
   });
 
+  test('a file of several batches lists each order once', async () => {
+    const minuteOffsets = Array.from({ length: 1199 }, (_, index) => index + 1);
+    await copyOrder(server, (await placeAcceptedOrder()).id, minuteOffsets);
+
+    const orderIds = (await listCsvRows()).map(row => row['Order ID']);
+
+    expect(orderIds).toHaveLength(1200);
+    expect(new Set(orderIds).size).toBe(1200);
+  });
+
   test('it is in airport time', async () => {
     await server.setTime('2027-01-12T04:30:00Z');
     await placeAcceptedOrder();
