@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" type="image/svg+xml" href="../assets/brand/logo.svg" />
     <title>Preboard Console</title>
   </head>
   <body>

@@ -4,6 +4,7 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
+import logoUrl from '../../assets/brand/logo.svg';
 import { CONSOLE_BASE_PATH } from '../../core/links';
 import { queryClient } from './api/queryClient';
 import Toaster from './components/Toaster';
@@ -17,6 +18,7 @@ const router = createBrowserRouter(ROUTES, {
 applyPalette();
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
+    <link rel="icon" href={logoUrl} />
     <QueryClientProvider client={queryClient}>
       <RouterProvider router={router} />
       <Toaster />

@@ -8,6 +8,7 @@
 
 .table {
   width: 100%;
+  min-width: 680px;
   border-collapse: collapse;
 }
 

@@ -16,14 +16,16 @@ interface ControlProps {
   'aria-describedby': string | undefined;
 }
 
-/** Ties a label, a hint and an error to the control that `children` renders. */
-export default function Field({
-  label,
-  isLabelHidden,
-  hint,
-  error,
+/** Ties a label, a hint and an error to a control. Every other prop goes to the control. */
+export default function Field<Props extends FieldProps>({
+  fieldProps: { label, isLabelHidden, hint, error, ...elementProps },
   children,
-}: FieldProps & { children: (controlProps: ControlProps) => ReactNode }) {
+}: {
+  fieldProps: Props;
+  children: (
+    controlProps: ControlProps & Omit<Props, keyof FieldProps>,
+  ) => ReactNode;
+}) {
   const controlId = useId();
   const messageId = useId();
   return (
@@ -39,6 +41,7 @@ export default function Field({
         className: styles.control,
         'aria-invalid': Boolean(error),
         'aria-describedby': error || hint ? messageId : undefined,
+        ...elementProps,
       })}
       {error && (
         <p id={messageId} role="alert" className={styles.error}>

@@ -146,3 +146,17 @@
   background: var(--heading);
   object-fit: cover;
 }
+
+/* A tablet held upright shows the four columns as two rows. */
+@media (min-width: 560px) and (max-width: 979px) and (orientation: portrait) {
+  .columns {
+    grid-template: repeat(2, minmax(0, 1fr)) / repeat(2, minmax(0, 1fr));
+    row-gap: 8px;
+  }
+}
+
+@media (max-width: 979px) {
+  .handOver {
+    margin-left: 0;
+  }
+}
