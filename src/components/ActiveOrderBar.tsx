@@ -9,10 +9,9 @@ import {
   STATUS_APPEARANCES,
 } from '../orders/orderProgress';
 import { useActiveOrders } from '../queries/orders';
-import { colors, radii, shadows, spacing, tones } from '../theme';
+import { colors, radii, spacing, tones } from '../theme';
 import AppText from './AppText';
-import RemoteImage from './RemoteImage';
-import Touchable from './Touchable';
+import RestaurantBar from './RestaurantBar';
 
 function describeTimeChip(order: Order, now: number) {
   if (order.status === 'ready') {
@@ -50,22 +49,15 @@ export default function ActiveOrderBar() {
       : STATUS_APPEARANCES[order.status].headline;
 
   return (
-    <Touchable
-      aria-label={`Track order from ${order.restaurant.name}. ${status}. ${chip.caption} ${chip.value}`}
-      style={styles.bar}
+    <RestaurantBar
+      restaurant={order.restaurant}
+      caption={status}
+      captionColor={tone.text}
+      label={`Track order from ${order.restaurant.name}. ${status}. ${chip.caption} ${chip.value}`}
       onPress={() =>
         navigation.navigate('OrderTracking', { orderId: order.id })
       }
     >
-      <RemoteImage path={order.restaurant.imageUrl} style={styles.image} />
-      <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1}>
-          {order.restaurant.name}
-        </AppText>
-        <AppText variant="caption" color={tone.text} numberOfLines={2}>
-          {status}
-        </AppText>
-      </View>
       <View style={[styles.chip, { backgroundColor: colors[tone.tint] }]}>
         <AppText variant="caption" color={tone.text} align="center">
           {chip.caption}
@@ -74,22 +66,11 @@ export default function ActiveOrderBar() {
           {chip.value}
         </AppText>
       </View>
-    </Touchable>
+    </RestaurantBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
-  },
-  image: { width: 48, height: 48, borderRadius: radii.thumbnail },
-  text: { flex: 1 },
   chip: {
     maxWidth: '45%',
     paddingHorizontal: spacing.md,

@@ -29,7 +29,7 @@ export default function RecoveryScreen({ onRestart }: { onRestart(): void }) {
     >
       <View style={styles.brand}>
         <Logo size={32} />
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" aria-level={1} variant="heading">
           Preboard
         </AppText>
       </View>
