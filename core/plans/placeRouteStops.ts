@@ -1,5 +1,5 @@
 import { listConsecutivePairs } from './geometry';
-import { listGateOffsets, listOffsetsAround } from './labelOffsets';
+import { listOffsetsAround } from './labelOffsets';
 import type { MapScene } from './mapScene';
 import type { PlanGate } from './plan';
 import { planColors } from './planColors';
@@ -7,7 +7,8 @@ import { renderRouteStop } from './renderSymbols';
 import type { SymbolPlacer } from './symbolPlacer';
 
 function placeFlightGate(placer: SymbolPlacer, gate: PlanGate): void {
-  const { point } = gate;
+  const { point, direction } = gate;
+  const outwardY = direction && direction[1] > 0 ? 1 : -1;
   placer.addSymbol({
     key: 'flight-gate',
     point,
@@ -19,7 +20,12 @@ function placeFlightGate(placer: SymbolPlacer, gate: PlanGate): void {
     point,
     text: `Gate ${gate.name}`,
     style: { color: planColors.sign, background: planColors.flightGate },
-    offsets: [...listGateOffsets(gate, 16), ...listOffsetsAround(10)],
+    // Above or below, as a sign beside a gate at the view's edge would be cut off.
+    offsets: [
+      { direction: [0, outwardY], gap: 10 },
+      { direction: [0, -outwardY], gap: 10 },
+      ...listOffsetsAround(10),
+    ],
     isRequired: true,
   });
 }

@@ -27,14 +27,14 @@ export interface PlanPosition {
   point: PlanPoint;
 }
 
-export interface PlanLevel {
+interface PlanLevel {
   level: number;
   /** Such as "Arrivals". */
   name: string | null;
 }
 
 /** A building's footprint, drawn on every level. */
-export interface PlanTerminal {
+interface PlanTerminal {
   name: string;
   rings: PlanPoint[][];
   labelPoint: PlanPoint;
@@ -57,7 +57,7 @@ export interface PlanGate extends PlanPosition {
 }
 
 export const LINK_KINDS = ['escalator', 'elevator', 'stairs'] as const;
-export type LinkKind = (typeof LINK_KINDS)[number];
+type LinkKind = (typeof LINK_KINDS)[number];
 
 export interface PlanLandmark extends PlanPosition {
   kind: 'checkpoint' | 'station' | LinkKind;

@@ -122,7 +122,7 @@ export function renderLandmark(kind: PlanLandmark['kind']): Graphic {
   };
 }
 
-export interface PinStyle {
+interface PinStyle {
   /** More than 1 for pins that would overlap at this zoom. */
   count: number;
   isOpen: boolean;

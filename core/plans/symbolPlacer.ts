@@ -25,7 +25,7 @@ export interface MapSymbol extends Graphic {
   pinIds?: string[];
 }
 
-export interface LabelRequest {
+interface LabelRequest {
   key: string;
   point: PlanPoint;
   text: string;

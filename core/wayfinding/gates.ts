@@ -13,7 +13,7 @@ export function normalizeGateName(text: string): string {
 }
 
 /** Every gate that `text` names. Several terminals can each have a gate 5. */
-export function findGates(plan: Plan | null, text: string): PlanGate[] {
+function findGates(plan: Plan | null, text: string): PlanGate[] {
   const selectGates = (name: string) =>
     plan?.gates.filter(gate => normalizeGateName(gate.name) === name) ?? [];
   const name = normalizeGateName(text);

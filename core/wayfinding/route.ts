@@ -17,7 +17,7 @@ export const MAX_WALKWAY_DISTANCE_METERS = 60;
 /** Makes the search prefer any detour to a security line. It is never part of a walk time. */
 const CHECKPOINT_SEARCH_COST = 1_000;
 
-export interface RouteLeg {
+interface RouteLeg {
   level: number;
   points: PlanPoint[];
 }

@@ -35,7 +35,7 @@ export interface Walk {
 
 export type Verdict = 'comfortable' | 'tight' | 'too_late';
 
-export interface FlightFit {
+interface FlightFit {
   /** Null when the answer depends on an unknown walk or security wait. */
   verdict: Verdict | null;
   /** Minutes left at boarding after the pickup and the known walk; negative when late. */

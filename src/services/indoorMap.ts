@@ -3,7 +3,7 @@ import type { MapFocus } from '../../core/plans/camera';
 import type { MapScene } from '../../core/plans/mapScene';
 import type { PlanPoint } from '../../core/plans/plan';
 
-export interface OverlayDownload {
+interface OverlayDownload {
   level: number;
   url: string;
 }

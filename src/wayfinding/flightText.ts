@@ -7,7 +7,7 @@ import {
 } from '../../core/wayfinding/walkToGate';
 import type { Flight } from '../store/flightStore';
 
-export interface FlightWarning {
+interface FlightWarning {
   tone: 'error' | 'warning';
   title: string;
   message: string;
