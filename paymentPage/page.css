@@ -94,6 +94,10 @@ fieldset {
   border: 0;
 }
 
+fieldset p {
+  margin-top: 4px;
+}
+
 legend {
   padding: 0 0 4px;
   color: var(--heading);

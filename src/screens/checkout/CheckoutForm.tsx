@@ -14,11 +14,7 @@ import {
 import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
 import CheckoutBill from './CheckoutBill';
 import CheckoutFooter from './CheckoutFooter';
-import {
-  describeFailure,
-  listBlockingProblems,
-  type CheckoutActions,
-} from './checkoutProblems';
+import { listBlockingProblems, type CheckoutActions } from './checkoutProblems';
 import ConfirmationTimeNotice from './ConfirmationTimeNotice';
 import PaymentMethodSheet from './PaymentMethodSheet';
 import PaymentProgress, { type PaymentStep } from './PaymentProgress';

@@ -9,7 +9,7 @@ import {
 } from '../../../src/store/checkoutStore';
 import { fillCart } from '../support/cart';
 import { pressButton, pressControl } from '../support/interactions';
-import { getCurrentRouteName, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const PAY_LABEL = 'Pay $13.07';
 const STORED_KEY = 'stored-key';
@@ -61,7 +61,7 @@ async function pressPay() {
 }
 
 function waitForTracking() {
-  return waitFor(() => expect(getCurrentRouteName()).toBe('OrderTracking'));
+  return screen.findByLabelText(/^Pickup code/);
 }
 
 describe('paying', () => {
@@ -107,6 +107,16 @@ describe('paying', () => {
     await pressPay();
     expect(await screen.findByText('Your card was declined.')).toBeVisible();
     expect(useCartStore.getState().lines).toHaveLength(1);
+  });
+
+  test('a closed restaurant says when it will confirm', async () => {
+    await renderCheckout(({ controls }) => {
+      controls.data.now = Date.parse('2027-01-11T23:00:00-05:00');
+      fillCart('First Flight Diner', ['Buttermilk Pancakes']);
+    });
+    expect(
+      await screen.findByText(/confirm your order by Tue, Jan 12, 5:10 AM EST/),
+    ).toBeVisible();
   });
 
   test('Pay is disabled while offline', async () => {
@@ -183,7 +193,8 @@ describe('after a restart during a payment', () => {
 
 describe('saved payment methods', () => {
   async function removeSavedCard() {
-    await pressButton('Remove Visa ending in 4242');
+    // pressButton would await the handler, which resolves only after the dialog closes.
+    fireEvent.press(await screen.findByLabelText('Remove Visa ending in 4242'));
     await pressButton('Remove');
   }
 
