@@ -14,7 +14,7 @@ export function createApiClient(baseUrl: string, token?: string) {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: isRawBody ? body : JSON.stringify(body),
+      body: isRawBody ? (body as RequestInit['body']) : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson =
