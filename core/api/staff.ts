@@ -38,6 +38,7 @@ export type RestaurantSearchQuery = z.infer<typeof restaurantSearchQuerySchema>;
 
 const restaurantListingSchema = restaurantSummarySchema.extend({
   acceptingOrders: z.boolean(),
+  listed: z.boolean(),
   hasHours: z.boolean(),
   hasMenu: z.boolean(),
 });

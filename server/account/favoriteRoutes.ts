@@ -13,8 +13,10 @@ const MAX_FAVORITE_COUNT = 200;
 async function listFavoriteIds(db: Database, userId: string) {
   const rows = await db
     .selectFrom('favorites')
+    .innerJoin('restaurants', 'restaurants.id', 'favorites.restaurantId')
     .select('restaurantId')
     .where('userId', '=', userId)
+    .where('listed', '=', true)
     .execute();
   return rows.map(row => row.restaurantId);
 }

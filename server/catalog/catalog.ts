@@ -55,7 +55,9 @@ async function loadRestaurantList(
 ): Promise<RestaurantList> {
   const entries = await listAirportRestaurants(db, airportId);
   return {
-    body: serializeJson(entries.map(entry => entry.restaurant)),
+    body: serializeJson(
+      entries.filter(entry => entry.listed).map(entry => entry.restaurant),
+    ),
     entriesById: new Map(entries.map(entry => [entry.restaurant.id, entry])),
   };
 }

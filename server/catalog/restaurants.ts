@@ -9,6 +9,8 @@ export interface VersionedRestaurant {
   restaurant: Restaurant;
   /** Changes with the restaurant and with any item of its menu. */
   version: string;
+  /** An unlisted restaurant is left out of lists and search. */
+  listed: boolean;
 }
 
 type RestaurantRow = InferResult<ReturnType<typeof selectRestaurants>>[number];
@@ -42,13 +44,14 @@ function selectRestaurants(db: Database) {
       'acceptingOrders',
       'taxRateMillionths',
       'restaurants.version',
+      'listed',
     ])
     .orderBy('restaurants.name')
     .orderBy('restaurants.id');
 }
 
 function mapRestaurantRow(row: RestaurantRow): VersionedRestaurant {
-  const { imageId, taxRateMillionths, version, ...fields } = row;
+  const { imageId, taxRateMillionths, version, listed, ...fields } = row;
   return {
     restaurant: {
       ...fields,
@@ -56,6 +59,7 @@ function mapRestaurantRow(row: RestaurantRow): VersionedRestaurant {
       taxRate: taxRateMillionths / TAX_RATE_SCALE,
     },
     version,
+    listed,
   };
 }
 

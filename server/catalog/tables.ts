@@ -38,6 +38,7 @@ export interface CatalogTables {
     pickupPoint: string;
     pickupZone: PickupZone;
     acceptingOrders: Generated<boolean>;
+    listed: Generated<boolean>;
     taxRateMillionths: number;
     version: GeneratedAlways<string>;
   };

@@ -42,6 +42,24 @@ const AUDITED_FIELDS: AuditedFields<Restaurant> = {
   taxRate: { label: 'tax rate', format: rate => `${formatPercentage(rate)}%` },
 };
 
+async function assertRestaurantListed({
+  transaction,
+  restaurantId,
+}: RestaurantEdit): Promise<void> {
+  const { listed } = await transaction
+    .selectFrom('restaurants')
+    .select('listed')
+    .where('id', '=', restaurantId)
+    .executeTakeFirstOrThrow();
+  if (!listed) {
+    throw new HttpError(
+      409,
+      'restaurant_unlisted',
+      'This restaurant is not listed in the app. Ask your operator to list it first.',
+    );
+  }
+}
+
 export async function updateRestaurant(
   edit: RestaurantEdit,
   changes: RestaurantChanges,
@@ -64,6 +82,9 @@ export async function updateRestaurant(
         `Choose one of this airport's terminals: ${terminals.join(', ')}.`,
       );
     }
+  }
+  if (changes.acceptingOrders) {
+    await assertRestaurantListed(edit);
   }
   if (changes.imageUrl) {
     await retainImage(transaction, changes.imageUrl, 'cover');

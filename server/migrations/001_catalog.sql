@@ -44,6 +44,7 @@ CREATE TABLE restaurants (
   pickup_point text NOT NULL,
   pickup_zone text NOT NULL CHECK (pickup_zone IN ('before_security', 'after_security')),
   accepting_orders boolean NOT NULL DEFAULT true,
+  listed boolean NOT NULL DEFAULT true CHECK (listed OR NOT accepting_orders),
   tax_rate_millionths integer NOT NULL CHECK (tax_rate_millionths >= 0),
   version bigint NOT NULL DEFAULT nextval('catalog_version'),
   search_vector tsvector NOT NULL GENERATED ALWAYS AS (

@@ -12,10 +12,11 @@ import { restaurantSchema } from '../../core/api/restaurants';
 import { requireUser } from '../auth/accessControl';
 import type { ServerContext } from '../context';
 import type { HttpApp } from '../http/httpApp';
+import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { lookUpAirport } from './airportDirectory';
 import { createAirport, updateAirport } from './airports';
 import { registerCouponRoutes } from './couponRoutes';
-import { createRestaurant } from './restaurants';
+import { createRestaurant, setRestaurantListed } from './restaurants';
 
 export function registerOperatorModule(
   app: HttpApp,
@@ -78,6 +79,28 @@ export function registerOperatorModule(
       },
     },
     request => createRestaurant(db, requireUser(request).id, request.body),
+  );
+
+  app.patch(
+    '/operator/restaurants/:id',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'List or unlist a restaurant in the app',
+        params: idParamsSchema,
+        body: z.object({ listed: z.boolean() }),
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      await setRestaurantListed(
+        db,
+        requireUser(request).id,
+        request.params.id,
+        request.body.listed,
+      );
+      return reply.status(204).send();
+    },
   );
 
   registerCouponRoutes(app, db);

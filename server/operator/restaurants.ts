@@ -4,7 +4,7 @@ import { TAX_RATE_SCALE } from '../../core/pricing';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { getRestaurant } from '../catalog/restaurants';
 import type { Database } from '../database/database';
-import { HttpError } from '../http/httpError';
+import { createNotFoundError, HttpError } from '../http/httpError';
 import { lockAirport } from './airports';
 
 export function createRestaurant(
@@ -41,5 +41,28 @@ export function createRestaurant(
       summary: `Added restaurant ${fields.name} in ${airport.code} ${fields.terminal}`,
     });
     return getRestaurant(transaction, id);
+  });
+}
+
+/** Unlisting also pauses the restaurant, since links and past orders still lead to its menu. */
+export function setRestaurantListed(
+  db: Database,
+  actorUserId: string,
+  restaurantId: string,
+  listed: boolean,
+): Promise<void> {
+  return db.transaction().execute(async transaction => {
+    const { name } = await transaction
+      .updateTable('restaurants')
+      .set(listed ? { listed } : { listed, acceptingOrders: false })
+      .where('id', '=', restaurantId)
+      .returning('name')
+      .executeTakeFirstOrThrow(() => createNotFoundError('restaurant'));
+    await recordAuditEvent(transaction, {
+      actorUserId,
+      restaurantId,
+      action: 'restaurant.update',
+      summary: `${name}: ${listed ? 'listed' : 'unlisted'} in the app`,
+    });
   });
 }

@@ -44,12 +44,14 @@ export async function findMatches(
   let restaurants = db
     .selectFrom('restaurants')
     .select('id')
-    .where('airportId', '=', airportId);
+    .where('airportId', '=', airportId)
+    .where('listed', '=', true);
   let dishes = db
     .selectFrom('menuItems')
     .innerJoin('restaurants', 'restaurants.id', 'menuItems.restaurantId')
     .select(DISH_COLUMNS)
     .where('airportId', '=', airportId)
+    .where('listed', '=', true)
     .orderBy('soldOut');
 
   if (dietary.length > 0) {

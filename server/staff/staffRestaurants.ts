@@ -45,6 +45,7 @@ export async function searchStaffRestaurants(
       'airports.code as airportCode',
       'terminal',
       'acceptingOrders',
+      'listed',
       sql<boolean>`hours <> '[]'`.as('hasHours'),
       // With EXISTS the planner may hash the whole menu_items table.
       sql<boolean>`(SELECT true FROM menu_items WHERE restaurant_id = restaurants.id LIMIT 1) IS TRUE`.as(

@@ -43,3 +43,11 @@ export function useCreateRestaurant() {
     onSuccess: () => invalidateResource(RESTAURANTS_KEY),
   });
 }
+
+export function useSetRestaurantListed(restaurantId: string) {
+  return useMutation({
+    mutationFn: (listed: boolean) =>
+      client.patch(`/operator/restaurants/${restaurantId}`, { listed }),
+    onSuccess: () => invalidateResource(RESTAURANTS_KEY),
+  });
+}

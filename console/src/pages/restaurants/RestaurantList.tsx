@@ -11,6 +11,7 @@ import DataTable, { type TableColumn } from '../../components/DataTable';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import { buildRestaurantPath } from '../../shell/paths';
+import ListingSwitch from './ListingSwitch';
 
 const LINKED_PAGES = {
   board: 'Board',
@@ -63,6 +64,10 @@ const COLUMNS: TableColumn<RestaurantListing>[] = [
     renderCell: ({ airportCode, terminal }) => `${airportCode} · ${terminal}`,
   },
   { header: 'Status', renderCell: renderStatus },
+  {
+    header: 'In the app',
+    renderCell: restaurant => <ListingSwitch restaurant={restaurant} />,
+  },
 ];
 
 export default function RestaurantList(search: RestaurantSearchQuery) {
