@@ -11,6 +11,7 @@ import type { ServerContext } from '../context';
 import { registerRequestLimits } from '../rateLimits/requestLimits';
 import { handleError } from './errorHandler';
 import { createNotFoundError } from './httpError';
+import { registerJsonParser } from './jsonBody';
 import { registerOpenApi } from './openApi';
 import { registerResponseHeaders } from './responseHeaders';
 import { compileValidator } from './validation';
@@ -53,6 +54,7 @@ export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
+  registerJsonParser(app);
   app.setNotFoundHandler(() => {
     throw createNotFoundError('page');
   });

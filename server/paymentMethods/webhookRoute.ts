@@ -104,6 +104,7 @@ export function registerWebhookRoute(
   context: ServerContext,
 ): void {
   // The signature covers the exact bytes, so the body stays a string.
+  scope.removeContentTypeParser('application/json');
   scope.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
