@@ -4,10 +4,6 @@ export const CONSOLE_BASE_PATH = '/console';
 export const APP_URL_SCHEME = 'preboard';
 
 // `appUrl` is the browser app's address, base path included, with no trailing slash.
-export function buildAirportLink(appUrl: string, airportCode: string): string {
-  return `${appUrl}/airport/${airportCode}`;
-}
-
 export function buildMenuLink(appUrl: string, restaurantId: string): string {
   return `${appUrl}/menu/${restaurantId}`;
 }

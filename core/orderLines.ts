@@ -18,7 +18,7 @@ export interface LineSelection {
 }
 
 /** Returns the selected options in menu order, if the item's groups allow them. */
-export function resolveOptions(
+function resolveOptions(
   item: MenuItem,
   optionIds: readonly string[],
 ): Result<ModifierOption[], LineErrorCode> {

@@ -15,7 +15,7 @@ export const MAX_MODIFIER_GROUPS = 20;
 export const MAX_GROUP_OPTIONS = 50;
 export const DEFAULT_CATEGORY = 'Menu';
 
-export const priceCentsSchema = z
+const priceCentsSchema = z
   .int('A price is a whole number of cents.')
   .min(0, 'A price cannot be negative.')
   .max(

@@ -34,7 +34,7 @@ export type SoundName = keyof typeof SOUND_PATTERNS;
 const audioContext = new AudioContext();
 
 /** `isBlocked` is true until the browser allows audio, which takes a click or key press. Muting lasts until a reload. */
-export const useSoundStore = create(() => ({
+const useSoundStore = create(() => ({
   isBlocked: audioContext.state !== 'running',
   isMuted: false,
 }));
