@@ -9,6 +9,7 @@ const VITE_CONFIGS = {
   app: 'dev/app/vite.config.mts',
   console: 'vite.console.config.mts',
   pay: 'vite.payment.config.mts',
+  releaseApp: 'vite.app.config.mts',
 };
 const LOCK_RETRY_DELAY_MS = 3_000;
 const LOCK_TIMEOUT_MS = 180_000;

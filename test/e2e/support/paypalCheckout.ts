@@ -1,9 +1,7 @@
 /* eslint no-empty-pattern: off -- Playwright reads a fixture's dependencies from its destructuring pattern. */
-import { execFile } from 'node:child_process';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import type { BrowserContext, Page } from '@playwright/test';
 import { cloneDatabase, dropDatabase } from '../../../dev/localDatabase';
 import { findFreePort } from '../../../dev/ports';
@@ -45,26 +43,17 @@ export const test = travelerTest.extend<
   releaseClientsDirectory: [
     async ({}, provide) => {
       const directory = await mkdtemp(path.join(tmpdir(), 'preboard-pay-'));
-      await cp(
-        path.join(process.env.E2E_CLIENTS_DIRECTORY!, 'pay'),
-        path.join(directory, 'pay'),
-        { recursive: true },
-      );
-      await promisify(execFile)(
-        'npx',
-        [
-          'vite',
-          'build',
-          '--config=vite.app.config.mts',
-          `--outDir=${directory}/app`,
-          '--logLevel=error',
-        ],
-        { cwd: path.join(__dirname, '../../..') },
-      );
+      const builtDirectory = process.env.E2E_CLIENTS_DIRECTORY;
+      await cp(`${builtDirectory}/pay`, `${directory}/pay`, {
+        recursive: true,
+      });
+      await cp(`${builtDirectory}/releaseApp`, `${directory}/app`, {
+        recursive: true,
+      });
       await provide(directory);
       await rm(directory, { recursive: true });
     },
-    { scope: 'worker', timeout: 300_000 },
+    { scope: 'worker' },
   ],
 
   // Requests from a service worker would escape interception.
