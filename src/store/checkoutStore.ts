@@ -9,16 +9,20 @@ export interface CheckoutAttempt {
   userId: string | undefined;
   /** Epoch milliseconds of the latest request with this key. */
   sentAt: number;
+  /** The server refused the request and stored nothing, so a delayed duplicate can still place the order. */
+  wasRefused?: boolean;
 }
 
 interface CheckoutState {
   attempt: CheckoutAttempt | null;
+  /** The key of an expired attempt, which the next payment reuses. */
+  expiredKey: string | null;
   /** The saved method or wallet to preselect. */
   preferredChoiceId: string | null;
 }
 
 export const useCheckoutStore = createPersistedStore<CheckoutState>(
-  () => ({ attempt: null, preferredChoiceId: null }),
+  () => ({ attempt: null, expiredKey: null, preferredChoiceId: null }),
   { name: 'checkout', version: 1 },
 );
 
@@ -50,8 +54,17 @@ export async function saveCheckoutAttempt(
   await useCheckoutStore.setState({ attempt });
 }
 
+/** Call it only when the server has stored an order or a failure for the key: the next payment gets a new one. */
 export function clearCheckoutAttempt(): void {
-  useCheckoutStore.setState({ attempt: null });
+  useCheckoutStore.setState({ attempt: null, expiredKey: null });
+}
+
+/** Ends the polling for `attempt`'s outcome and keeps its key. */
+export function expireCheckoutAttempt(attempt: CheckoutAttempt): void {
+  useCheckoutStore.setState({
+    attempt: null,
+    expiredKey: attempt.idempotencyKey,
+  });
 }
 
 export function setPaymentPhase(phase: PaymentProgressState['phase']): void {

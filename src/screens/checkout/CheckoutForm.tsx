@@ -33,7 +33,10 @@ function usePaymentStep(): PaymentStep | null {
   if (phase !== 'idle') {
     return phase;
   }
-  if (attempt && outcome?.state !== 'not_received') {
+  const canRetry = outcome
+    ? outcome.state === 'not_received'
+    : attempt?.wasRefused;
+  if (attempt && !canRetry) {
     return isOffline ? 'resolvingOffline' : 'resolving';
   }
   return null;
@@ -63,8 +66,6 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
   const { restaurant, totals } = cart;
   const { optionsQuery } = selection;
   const actions: CheckoutActions = {
-    openHome: () =>
-      navigation.navigate('Tabs', { screen: 'Eat' }, { pop: true }),
     openPickupTime: () =>
       navigation.navigate('PickupTime', { restaurantId: restaurant.id }),
     openMethodSheet: () => setIsSheetVisible(true),

@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { MINUTE_MS } from '../../../core/time';
 import { convertToServerTime } from '../../connection/serverClock';
 import { useCheckoutOutcome } from '../../queries/payments';
-import { clearCheckoutAttempt } from '../../store/checkoutStore';
+import {
+  clearCheckoutAttempt,
+  expireCheckoutAttempt,
+} from '../../store/checkoutStore';
 import { completeCheckout, reportCheckoutFailure } from './completeCheckout';
 
 // Until this long after sending, a delayed request may still reach the server.
@@ -27,7 +30,7 @@ export default function CheckoutRecovery() {
       outcome.state === 'not_received' &&
       convertToServerTime(checkedAt) - attempt.sentAt > REQUEST_EXPIRY_MS
     ) {
-      clearCheckoutAttempt();
+      expireCheckoutAttempt(attempt);
     }
   }, [attempt, outcome, checkedAt, queryClient]);
 

@@ -7,15 +7,13 @@ import SignInGuard from '../../components/SignInGuard';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useCartSummary } from '../../hooks/useCartSummary';
+import { returnToHome } from '../../navigation/navigationRef';
 import { createMenuQuery } from '../../queries/catalog';
-import type { RootScreenProps } from '../../types/navigation';
 import CheckoutForm from './CheckoutForm';
 
 const MENU_POLL_INTERVAL_MS = 15_000;
 
-export default function CheckoutScreen({
-  navigation,
-}: RootScreenProps<'Checkout'>) {
+export default function CheckoutScreen() {
   const { api } = useServices();
   const { isSignedIn } = useSession();
   const cart = useCartSummary();
@@ -41,10 +39,7 @@ export default function CheckoutScreen({
             icon="bag-handle-outline"
             title="Nothing to check out"
             message="Add something from a menu, then come back to pay."
-            action={{
-              label: 'Find a restaurant',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Eat' }),
-            }}
+            action={{ label: 'Browse restaurants', onPress: returnToHome }}
           />
         </ScrollContent>
       </SignInGuard>

@@ -21,7 +21,7 @@ export default function ProblemNotices({
   blockingProblems,
   actions,
 }: ProblemNoticesProps) {
-  const { outcome } = useCheckoutOutcome();
+  const { attempt, outcome } = useCheckoutOutcome();
   const failure = usePaymentProgressStore(state => state.failure);
   // A blocking problem explains the same refusal, and disappears once it is resolved.
   const isFailureRedundant =
@@ -40,13 +40,15 @@ export default function ProblemNotices({
       {failure && !isFailureRedundant && (
         <Notice tone="error" {...describeFailure(failure, actions)} />
       )}
-      {!failure && outcome?.state === 'not_received' && (
-        <Notice
-          tone="warning"
-          title="Your order hasn't reached us"
-          message="It is safe to pay again. You will be charged only once."
-        />
-      )}
+      {!failure &&
+        !attempt?.wasRefused &&
+        outcome?.state === 'not_received' && (
+          <Notice
+            tone="warning"
+            title="Your order hasn't reached us"
+            message="It is safe to pay again. You will be charged only once."
+          />
+        )}
       {blockingProblems.map(({ id, ...notice }) => (
         <Notice key={id} tone="warning" {...notice} />
       ))}

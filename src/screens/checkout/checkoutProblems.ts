@@ -1,6 +1,7 @@
 import type { ApiErrorBody } from '../../../core/api/common';
 import { formatCents } from '../../../core/money';
 import type { CartSummary } from '../../hooks/useCartSummary';
+import { returnToHome } from '../../navigation/navigationRef';
 import {
   acceptCartPrices,
   removeCartLine,
@@ -20,7 +21,6 @@ export interface CheckoutProblem {
 }
 
 export interface CheckoutActions {
-  openHome(): void;
   openPickupTime(): void;
   openMethodSheet(): void;
 }
@@ -83,7 +83,7 @@ export function listBlockingProblems(
       id: 'paused',
       title: 'Not taking orders',
       message: `${cart.restaurant.name} has paused new orders. Your cart is saved.`,
-      action: { label: 'See other restaurants', onPress: actions.openHome },
+      action: { label: 'See other restaurants', onPress: returnToHome },
     });
   }
   for (const { id, name, problem } of cart.lines) {

@@ -5,6 +5,7 @@ import { getNow } from '../../connection/serverClock';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import type { CartSummary } from '../../hooks/useCartSummary';
+import { usePushPermission } from '../../notification/usePushPermission';
 import { PAYMENT_OPTIONS_KEY } from '../../queries/payments';
 import { queryKeys } from '../../queries/queryKeys';
 import {
@@ -13,6 +14,7 @@ import {
   setCheckoutFailure,
   setPaymentPhase,
   useCheckoutAttempt,
+  useCheckoutStore,
   usePaymentProgressStore,
 } from '../../store/checkoutStore';
 import { completeCheckout, reportCheckoutFailure } from './completeCheckout';
@@ -21,6 +23,8 @@ import type { PaymentSelection } from './usePaymentSelection';
 import { usePaymentToken } from './usePaymentToken';
 
 const UNRESOLVED_ERROR_CODES = ['payment_pending', 'idempotency_key_reused'];
+/** The only refusal that the server stores under the idempotency key. */
+const STORED_FAILURE_STATUS = 402;
 
 /** True when the server answered that this request placed no order and holds no money. */
 function isRefusal(error: unknown): error is ApiError {
@@ -57,8 +61,11 @@ export function usePlaceOrder(cart: CartSummary, selection: PaymentSelection) {
   const { api, crashReporter, generateUuid, haptics } = useServices();
   const queryClient = useQueryClient();
   const { requestToken, cancelApproval, discardApproval } = usePaymentToken();
-  const userId = useSession().user?.id;
-  // Reusing this key prevents a second order if the earlier request arrives late.
+  const { permission, requestPermission } = usePushPermission();
+  const { user } = useSession();
+  const userId = user?.id;
+  // Reusing either key prevents a second order if an earlier request arrives late.
+  const expiredKey = useCheckoutStore(state => state.expiredKey);
   const unresolvedKey = useCheckoutAttempt(userId)?.idempotencyKey;
 
   /** A refusal may mean that the menu, the coupon or the saved methods changed. */
@@ -78,20 +85,26 @@ export function usePlaceOrder(cart: CartSummary, selection: PaymentSelection) {
     payment: CreateOrderRequest['payment'],
   ): Promise<void> {
     setPaymentPhase('submitting');
-    const idempotencyKey = unresolvedKey ?? generateUuid();
-    await saveCheckoutAttempt({ idempotencyKey, userId, sentAt: getNow() });
+    const idempotencyKey = unresolvedKey ?? expiredKey ?? generateUuid();
+    const attempt = { idempotencyKey, userId, sentAt: getNow() };
+    await saveCheckoutAttempt(attempt);
     try {
       const request = buildOrderRequest(cart, payment);
       const order = await api.orders.createOrder(request, idempotencyKey);
       completeCheckout(queryClient, order);
       haptics.playEffect('success');
+      // The first order is when the reason for notifications is evident.
+      if (permission === 'undetermined' && user?.pushEnabled) {
+        requestPermission();
+      }
     } catch (error) {
       if (!isRefusal(error)) {
         return;
       }
-      // An earlier request with `unresolvedKey` may still arrive, so that key is kept.
-      if (!unresolvedKey) {
+      if (error.status === STORED_FAILURE_STATUS) {
         clearCheckoutAttempt();
+      } else {
+        await saveCheckoutAttempt({ ...attempt, wasRefused: true });
       }
       await refetchCheckoutData();
       throw error;

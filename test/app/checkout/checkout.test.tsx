@@ -13,6 +13,7 @@ import { renderApp } from '../support/renderApp';
 
 const PAY_LABEL = 'Pay $13.07';
 const STORED_KEY = 'stored-key';
+const SLOT_FULL_ERROR = new ApiError('slot_full', 'That time is full.', 409);
 const SAVED_CARD = {
   id: 'saved-card',
   type: 'card',
@@ -129,9 +130,11 @@ describe('paying', () => {
   test.each([
     ['a network failure', createOfflineError(), 1],
     ['a 500', new ApiError('internal_error', 'Failed.', 500), 1],
+    ['a full slot', SLOT_FULL_ERROR, 1],
+    ['a 422', new ApiError('coupon_reserved', 'Reserved.', 422), 1],
     ['a decline', new ApiError('payment_declined', 'Declined.', 402), 2],
   ])(
-    'the key is reused only if the outcome is unknown: %s',
+    'the key changes only after a stored failure: %s',
     async (_name, error, expectedKeyCount) => {
       const { api } = await renderCheckout(addSavedCard);
       api.orders.createOrder.mockRejectedValueOnce(error);
@@ -141,6 +144,32 @@ describe('paying', () => {
       const keys = api.orders.createOrder.mock.calls.map(([, key]) => key);
       expect(keys).toHaveLength(2);
       expect(new Set(keys).size).toBe(expectedKeyCount);
+    },
+  );
+
+  test('an order that a duplicate places after a refusal is opened', async () => {
+    const { api } = await renderCheckout(addSavedCard);
+    api.orders.createOrder.mockRejectedValueOnce(SLOT_FULL_ERROR);
+    await pressPay();
+    await screen.findByText(SLOT_FULL_ERROR.message);
+    await api.orders.createOrder(...api.orders.createOrder.mock.calls[0]);
+    expect(await waitForTracking()).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['undetermined', 1],
+    ['denied', 0],
+  ])(
+    'with notifications %s, an order requests permission %i times',
+    async (permission, expectedCount) => {
+      const { services } = await renderCheckout(context =>
+        context.services.push.getPermission.mockResolvedValue(permission),
+      );
+      await pressPay();
+      await waitForTracking();
+      expect(services.push.requestPermission).toHaveBeenCalledTimes(
+        expectedCount,
+      );
     },
   );
 });
@@ -165,9 +194,15 @@ describe('after a restart during a payment', () => {
     expect(api.orders.createOrder.mock.calls[0][1]).toBe(STORED_KEY);
   });
 
-  test('a key that the server never received expires', async () => {
-    await renderAfterRestart({ state: 'not_received' }, HOUR_MS);
+  test('an attempt that expires leaves its key to the next payment', async () => {
+    const { api } = await renderAfterRestart(
+      { state: 'not_received' },
+      HOUR_MS,
+    );
     await waitFor(() => expect(useCheckoutStore.getState().attempt).toBeNull());
+    await pressPay();
+    await waitForTracking();
+    expect(api.orders.createOrder.mock.calls[0][1]).toBe(STORED_KEY);
   });
 
   test('a cart that differs from the placed order is kept', async () => {
