@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { createFakeApi } from '../../../dev/app/fakeApi';
 import { FAKE_SESSION_TOKEN } from '../../../dev/app/fakeApiData';
 import { createPaymentService } from '../../../platform/phone/payments';
+import { createOfflineError } from '../../../src/api/ApiError';
 
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(),
@@ -56,7 +57,21 @@ test('cancelling while the session is created opens no page', async () => {
   expect(openPage).not.toHaveBeenCalled();
 });
 
+test('an approval survives a network failure on return from the page', async () => {
+  jest
+    .spyOn(api.payments, 'getPaymentApproval')
+    .mockRejectedValueOnce(createOfflineError());
+  expect((await requestApproval()).state).toBe('approved');
+});
+
 if (isIos) {
+  test('aborting dismisses the open page', async () => {
+    const controller = new AbortController();
+    openPage.mockImplementationOnce(async () => controller.abort());
+    await requestApproval(controller);
+    expect(WebBrowser.dismissBrowser).toHaveBeenCalledTimes(1);
+  });
+
   test.each([
     ['preboard://payment-return', 1],
     ['preboard://cart', 0],
