@@ -38,10 +38,10 @@ export default function CodeInput({
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         inputMode="numeric"
         autoComplete="one-time-code"
+        // Hides the caret. `caretHidden` would also disable Android's Paste menu.
         selectionColor="transparent"
         value={value}
         // No maxLength: it would truncate a pasted code that contains spaces.

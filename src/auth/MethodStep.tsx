@@ -67,7 +67,7 @@ export default function MethodStep({
       contentStyle={styles.content}
     >
       <View style={styles.introduction}>
-        <Logo size={72} />
+        <Logo size={56} />
         <AppText
           role="heading"
           aria-level={2}
@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   title: { marginTop: spacing.sm },
   separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -27,7 +27,7 @@ export default function PasskeyOfferStep({ onDone }: { onDone(): void }) {
       <EmptyState
         icon="finger-print"
         title="Sign in faster next time"
-        message="With a passkey you use your face, fingerprint or screen lock. No waiting for an e-mail on airport Wi-Fi."
+        message="A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for."
       />
     </Screen>
   );

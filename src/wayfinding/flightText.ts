@@ -7,6 +7,8 @@ import {
 } from '../../core/wayfinding/walkToGate';
 import type { Flight } from '../store/flightStore';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface FlightWarning {
   tone: 'error' | 'warning';
   title: string;
@@ -44,11 +46,14 @@ export function describeBoarding(
   if (hours >= 24) {
     return `Boards ${time}`;
   }
-  const duration = [
+  const countdown = [
+    'in',
     hours > 0 && `${hours} h`,
     minutes % 60 > 0 && `${minutes % 60} min`,
-  ];
-  return `Boards ${time}, in ${duration.filter(Boolean).join(' ')}`;
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return `Boards ${time}, ${countdown.replace(/ /g, NO_BREAK_SPACE)}`;
 }
 
 /** Such as "4 min to gate B22"; null when there is nothing known to say. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { enterText, pressButton } from './support/interactions';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton, pressControl } from './support/interactions';
 import { getCurrentRouteName, renderApp } from './support/renderApp';
 import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
 
@@ -64,11 +64,7 @@ describe('profile', () => {
 
 test('the notification switch saves the setting', async () => {
   const { controls } = await renderApp({ path: 'account', isSignedIn: true });
-  fireEvent(
-    await screen.findByLabelText('Notifications'),
-    'valueChange',
-    false,
-  );
+  await pressControl('switch', /Notifications/);
   await waitFor(() => expect(controls.data.user.pushEnabled).toBe(false));
 });
 

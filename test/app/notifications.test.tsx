@@ -109,6 +109,22 @@ test('a tap on a notification opens its order', async () => {
   expect(await screen.findByLabelText('QR code for pickup')).toBeOnTheScreen();
 });
 
+test('a tap that launched the app opens its order', async () => {
+  await renderWithOrder(
+    {},
+    {
+      path: '',
+      prepare: ({ services, controls }) =>
+        services.push.subscribeToTaps.mockImplementationOnce(listener => {
+          listener(controls.data.orders[0].id);
+          return () => {};
+        }),
+    },
+  );
+
+  expect(await screen.findByLabelText('QR code for pickup')).toBeOnTheScreen();
+});
+
 test('tracking suggests notifications until they are allowed', async () => {
   await renderWithOrder({}, { prepare: denyPermission });
   await pressButton('Enable notifications');

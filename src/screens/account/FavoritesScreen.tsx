@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import EmptyState from '../../components/EmptyState';
 import QueryFallback from '../../components/QueryFallback';
@@ -8,11 +7,11 @@ import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { returnToHome } from '../../navigation/navigationRef';
 import { useFavorites } from '../../queries/favorites';
 import AccountGuard from './AccountGuard';
 
 function FavoriteList() {
-  const navigation = useNavigation();
   const query = useFavorites();
   useRefetchOnFocus(query.refetch);
   const favorites = query.data;
@@ -30,11 +29,7 @@ function FavoriteList() {
           icon="heart-outline"
           title="No favorites yet"
           message="Tap the heart on a restaurant to keep it here."
-          action={{
-            label: 'Find food',
-            onPress: () =>
-              navigation.navigate('Tabs', { screen: 'Eat' }, { pop: true }),
-          }}
+          action={{ label: 'Browse restaurants', onPress: returnToHome }}
         />
       )}
       {airportCodes.map(airportCode => (

@@ -1,11 +1,12 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import type { User } from '../../../core/api/account';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { showErrorFlash } from '../../components/showErrorFlash';
+import Touchable from '../../components/Touchable';
 import { usePushPermission } from '../../notification/usePushPermission';
 import { useUpdateAccount } from '../../queries/account';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 
 const SWITCH_COLORS = {
   trackColor: { true: colors.brand, false: colors.secondary },
@@ -31,20 +32,23 @@ export default function NotificationSetting({ user }: { user: User }) {
 
   return (
     <>
-      <ListRow
-        icon="notifications-outline"
-        title="Notifications"
-        subtitle="When your food is ready"
-        trailing={
-          <Switch
-            aria-label="Notifications"
-            value={isEnabled}
-            hitSlop={spacing.md}
-            {...SWITCH_COLORS}
-            onValueChange={changeSetting}
-          />
-        }
-      />
+      <Touchable
+        role="switch"
+        aria-checked={isEnabled}
+        onPress={() => changeSetting(!isEnabled)}
+      >
+        <ListRow
+          icon="notifications-outline"
+          title="Notifications"
+          subtitle="When your food is ready"
+          trailing={
+            // The row is the control: a Switch alone is under the minimum target size.
+            <View aria-hidden inert style={styles.indicator}>
+              <Switch value={isEnabled} {...SWITCH_COLORS} />
+            </View>
+          }
+        />
+      </Touchable>
       {isEnabled && permission !== undefined && permission !== 'granted' && (
         <Notice
           message="This device doesn't allow Preboard's notifications yet."
@@ -54,3 +58,7 @@ export default function NotificationSetting({ user }: { user: User }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

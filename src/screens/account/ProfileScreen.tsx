@@ -19,6 +19,7 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { useUpdateAccount } from '../../queries/account';
 import { spacing } from '../../theme';
 import AccountGuard from './AccountGuard';
@@ -31,6 +32,7 @@ const profileFormSchema = updateAccountRequestSchema.pick({
 function ProfileForm({ user }: { user: User }) {
   const navigation = useNavigation();
   const updateAccount = useUpdateAccount();
+  const keyboardScrollProps = useRevealFocusedInput();
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { name: user.name, phone: user.phone ?? '' },
@@ -50,7 +52,7 @@ function ProfileForm({ user }: { user: User }) {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent {...keyboardScrollProps}>
         <Card style={styles.fields}>
           <FormTextField
             control={form.control}

@@ -10,7 +10,8 @@ import type { Route } from '../../../core/wayfinding/route';
 
 /** Keeps a focus clear of the level caption and the level switcher. */
 const CONTROL_INSETS = { top: 24, right: 24 };
-const ROUTE_INSETS = { ...GATE_SIGN_INSETS, top: 48 };
+/** `right` keeps a level change's label clear of the level switcher. */
+const ROUTE_INSETS = { ...GATE_SIGN_INSETS, top: 48, right: 104 };
 
 export interface MapView {
   level: number;
