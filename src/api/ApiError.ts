@@ -36,6 +36,13 @@ export function isOfflineError(error: unknown): boolean {
   return hasErrorCode(error, OFFLINE_CODE);
 }
 
+/** A link with a malformed id is refused with 400, and one with an unknown id with 404. */
+export function isUnknownIdError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === 400 || error.status === 404)
+  );
+}
+
 /** User-facing text for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;

@@ -65,3 +65,11 @@ test('shows the last known status after an offline restart', async () => {
   expect(await findCurrentStep('Preparing')).toBeOnTheScreen();
   expect(screen.getByText(/^Last updated .* EST$/)).toBeOnTheScreen();
 });
+
+test('a link to an unknown order leads to the order list', async () => {
+  await renderWithOrder({}, { path: 'order/unknown' });
+  await pressButton('See my orders');
+  expect(
+    await screen.findByRole('heading', { name: 'Active' }),
+  ).toBeOnTheScreen();
+});
