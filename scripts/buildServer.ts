@@ -23,10 +23,14 @@ function assertProductionImports(metafile: Metafile): void {
   }
 }
 
-export async function buildServer(outputDirectory: string): Promise<void> {
+/** Writes each entry point to `outputDirectory`/server, with the files that a server reads at run time. */
+export async function bundleServer(
+  entryPoints: string[],
+  outputDirectory: string,
+): Promise<Metafile> {
   const { metafile } = await build({
     absWorkingDir: PROJECT_DIRECTORY,
-    entryPoints: ['server/main.ts', 'server/createOperator.ts'],
+    entryPoints,
     outdir: path.join(outputDirectory, 'server'),
     bundle: true,
     packages: 'external',
@@ -34,13 +38,20 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     target: 'node20',
     metafile: true,
   });
-  assertNoToolingModules('server', Object.keys(metafile.inputs));
-  assertProductionImports(metafile);
-
   for (const directory of [MIGRATIONS_DIRECTORY, FONTS_DIRECTORY]) {
     const relativePath = path.relative(PROJECT_DIRECTORY, directory);
     await cp(directory, path.join(outputDirectory, relativePath), {
       recursive: true,
     });
   }
+  return metafile;
+}
+
+export async function buildServer(outputDirectory: string): Promise<void> {
+  const metafile = await bundleServer(
+    ['server/main.ts', 'server/createOperator.ts'],
+    outputDirectory,
+  );
+  assertNoToolingModules('server', Object.keys(metafile.inputs));
+  assertProductionImports(metafile);
 }

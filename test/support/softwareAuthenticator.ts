@@ -1,10 +1,12 @@
 import {
   createHash,
   generateKeyPairSync,
+  type KeyObject,
   randomBytes,
   sign,
 } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
+import type { createApiClient } from './apiClient';
 
 const FLAG_USER_PRESENT = 0x01;
 const FLAG_USER_VERIFIED = 0x04;
@@ -15,8 +17,8 @@ function computeSha256(data: string | Buffer) {
   return createHash('sha256').update(data).digest();
 }
 
-function encodeEs256CoseKey(publicKey) {
-  const { x, y } = publicKey.export({ format: 'jwk' });
+function encodeEs256CoseKey(publicKey: KeyObject) {
+  const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
   // COSE labels: 1 key type, 3 algorithm, -1 curve, -2 x, -3 y.
   return isoCBOR.encode(
     new Map<number, any>([
@@ -29,7 +31,11 @@ function encodeEs256CoseKey(publicKey) {
   );
 }
 
-function buildClientData(type, challenge, origin = 'http://localhost') {
+function buildClientData(
+  type: string,
+  challenge: string,
+  origin = 'http://localhost',
+) {
   return Buffer.from(JSON.stringify({ type, challenge, origin }));
 }
 
@@ -49,7 +55,7 @@ export function createSoftwareAuthenticator() {
   const credential = { id, rawId: id, type: 'public-key' };
 
   return {
-    createAttestation({ challenge, rp }, { origin }: any = {}) {
+    createAttestation({ challenge, rp }: any, { origin }: any = {}) {
       const authData = Buffer.concat([
         buildAuthenticatorData(
           rp.id,
@@ -76,7 +82,7 @@ export function createSoftwareAuthenticator() {
     },
 
     createAssertion(
-      { challenge, rpId },
+      { challenge, rpId }: any,
       { origin, isUserVerified = true }: any = {},
     ) {
       const authenticatorData = buildAuthenticatorData(
@@ -100,7 +106,10 @@ export function createSoftwareAuthenticator() {
 }
 
 /** Runs the registration ceremony for the signed-in `client`. */
-export async function addPasskey(client, clientOverrides = {}) {
+export async function addPasskey(
+  client: ReturnType<typeof createApiClient>,
+  clientOverrides = {},
+) {
   const authenticator = createSoftwareAuthenticator();
   const { options } = (await client.post('/account/passkeys/options')).body;
   const response = await client.post('/account/passkeys', {
