@@ -1,10 +1,11 @@
 import { useLayoutEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announceMessage } from '../hooks/useAnnouncement';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { colors, radii, shadows, spacing, typography } from '../theme';
 
@@ -20,7 +21,7 @@ export function showFlash(
   options: { description?: string; onPress?(): void } = {},
 ): void {
   showMessage({ message, ...FLASH_OPTIONS[tone], ...options });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage([message, options.description].filter(Boolean).join('. '));
 }
 
 /** Rendered once, by App. Show a message with showFlash. */
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     left: 0,
     pointerEvents: 'box-none',
   },
-  message: { borderRadius: radii.section, ...shadows.floating },
+  message: { minHeight: 0, borderRadius: radii.section, ...shadows.floating },
   title: { ...typography.label, color: colors.onFill },
   description: { ...typography.body, color: colors.onFill },
 });

@@ -4,11 +4,15 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { Platform } from 'react-native';
 import { useFloatingBarInset } from '../context/FloatingBarInsetContext';
 import { spacing } from '../theme';
 
 // When enabled, filtering or sorting scrolls the list to follow its first visible row.
 const SCROLL_ANCHORING = { disabled: true };
+
+// react-native-web would also blur the input on a programmatic scroll.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -20,6 +24,7 @@ export default function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       scrollEventThrottle={16}
       contentContainerStyle={{ paddingBottom }}

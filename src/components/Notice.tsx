@@ -41,7 +41,7 @@ export default function Notice({
 }: NoticeProps) {
   const { text, tint } = tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
-  useAnnouncement(isAlert ? message : null);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View
       role={isAlert ? 'alert' : 'status'}

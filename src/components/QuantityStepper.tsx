@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_LINE_QUANTITY } from '../../core/limits';
 import { useServices } from '../context/ServicesContext';
+import { announceMessage } from '../hooks/useAnnouncement';
 import { colors, radii } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -25,6 +26,7 @@ export default function QuantityStepper({
   function changeQuantity(delta: number) {
     haptics.playEffect('selection');
     onChange(quantity + delta);
+    announceMessage(`Quantity ${quantity + delta}`);
   }
 
   return (
@@ -43,7 +45,6 @@ export default function QuantityStepper({
       <AppText
         role="status"
         aria-label={`Quantity ${quantity}`}
-        aria-live="polite"
         variant="subheading"
         align="center"
         style={styles.quantity}

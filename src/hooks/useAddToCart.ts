@@ -6,6 +6,7 @@ import { requestConfirmation } from '../components/ConfirmDialog';
 import { showFlash } from '../components/FlashMessageHost';
 import { useServices } from '../context/ServicesContext';
 import { appendLine, setCartLines, useCartStore } from '../store/cartStore';
+import { announceMessage } from './useAnnouncement';
 
 function confirmReplacement(current: Restaurant, next: Restaurant) {
   return requestConfirmation({
@@ -52,6 +53,7 @@ export function useAddToCart() {
       }
       setCartLines(restaurant, lines);
       services.haptics.playEffect('impact');
+      announceMessage('Added to your cart');
       return true;
     },
     [services],

@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import ScreenFooter from '../../components/ScreenFooter';
 import { useIsOffline } from '../../connection/connectionState';
 import { useSession } from '../../context/SessionContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { acceptCartPrices } from '../../store/cartStore';
 
@@ -42,6 +43,7 @@ export default function CartFooter({
   const navigation = useNavigation();
   const { isSignedIn } = useSession();
   const blockingReason = findBlockingReason(cart, useIsOffline());
+  useAnnouncement(blockingReason);
 
   function openCheckout() {
     acceptCartPrices(cart.lines);

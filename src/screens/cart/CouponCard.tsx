@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { setCartCoupon } from '../../store/cartStore';
 
@@ -30,6 +31,7 @@ function CouponForm({ cart }: { cart: CartSummary }) {
     onSuccess({ coupon }) {
       haptics.playEffect('success');
       setCartCoupon(coupon);
+      announceMessage(`${coupon.code} applied`);
     },
     onError: () => haptics.playEffect('error'),
   });

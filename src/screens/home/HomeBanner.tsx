@@ -22,10 +22,10 @@ export default function HomeBanner({ airport, onLayout }: HomeBannerProps) {
       <View style={styles.location}>
         <View style={styles.captionRow}>
           <AppText role="heading" variant="label" color="onFill">
-            Picking up at
+            Your airport
           </AppText>
           <AppText variant="label" color="onFill">
-            {formatTime(now, airport.timezone)}
+            {`Now ${formatTime(now, airport.timezone)}`}
           </AppText>
         </View>
         <Touchable

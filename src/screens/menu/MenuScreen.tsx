@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ApiError } from '../../api/ApiError';
+import { isUnknownIdError } from '../../api/ApiError';
 import EmptyState from '../../components/EmptyState';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
@@ -9,13 +9,6 @@ import { useMenu } from '../../queries/catalog';
 import type { RootScreenProps } from '../../types/navigation';
 import { returnToHome } from '../../navigation/navigationRef';
 import MenuContent from './MenuContent';
-
-/** A link with a malformed id is refused with 400, and one with an unknown id with 404. */
-function isUnknownRestaurant(error: unknown): boolean {
-  return (
-    error instanceof ApiError && (error.status === 400 || error.status === 404)
-  );
-}
 
 export default function MenuScreen({
   navigation,
@@ -40,7 +33,7 @@ export default function MenuScreen({
   }
   return (
     <Screen header={<ScreenHeader title="Menu" />}>
-      {isUnknownRestaurant(menuQuery.error) ? (
+      {isUnknownIdError(menuQuery.error) ? (
         <EmptyState
           icon="storefront-outline"
           title="We can't find that restaurant"

@@ -73,7 +73,7 @@ export default function OrderList() {
           title="No orders yet"
           message="Your orders and receipts will be here, even when you're offline."
           action={{
-            label: 'Find food',
+            label: 'Browse restaurants',
             onPress: () => navigation.navigate('Tabs', { screen: 'Eat' }),
           }}
         />
