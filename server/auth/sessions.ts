@@ -1,12 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { User } from '../../core/api/account';
+import { type User, userSchema } from '../../core/api/account';
 import { DAY_MS } from '../../core/time';
 import { mapUserRow } from '../account/users';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/preparedStatements';
 import { publishEvent } from '../events/eventBus';
 import { ACCESS_REVOKED_CHANNEL } from './accessEvents';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const USER_COLUMNS = userSchema
+  .keyof()
+  .options.map(field => `users.${field}` as const);
 
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -35,13 +39,13 @@ export async function findSessionUser(
   token: string,
   now: number,
 ): Promise<User | null> {
-  const row = await db
+  const query = db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
+    .select(USER_COLUMNS)
     .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', new Date(now))
-    .executeTakeFirst();
+    .where('expiresAt', '>', new Date(now));
+  const [row] = await executePrepared(db, query);
   return row ? mapUserRow(row) : null;
 }
 

@@ -6,6 +6,7 @@ import {
   IMAGE_PATH_PREFIX,
 } from '../../core/imageUrls';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/preparedStatements';
 import { createNotFoundError } from '../http/httpError';
 import { getRestaurant } from './restaurants';
 
@@ -93,12 +94,12 @@ export async function findItemsWithRestaurantVersion(
   restaurantId: string,
   itemIds: readonly string[],
 ): Promise<{ item: MenuItem; restaurantVersion: string }[]> {
-  const rows = await selectMenuItems(db)
+  const query = selectMenuItems(db)
     .innerJoin('restaurants', 'restaurants.id', 'menuItems.restaurantId')
     .select('restaurants.version')
     .where('restaurants.id', '=', restaurantId)
-    .where(eb => eb('menuItems.id', '=', eb.fn.any(eb.val(itemIds))))
-    .execute();
+    .where(eb => eb('menuItems.id', '=', eb.fn.any(eb.val(itemIds))));
+  const rows = await executePrepared(db, query);
   return rows.map(({ version, ...row }) => ({
     item: mapItemRow(row),
     restaurantVersion: version,

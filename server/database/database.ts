@@ -7,9 +7,13 @@ import type { AdministrationTables } from '../operator/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentMethodTables } from '../paymentMethods/tables';
 import type { PlanTables } from '../plans/tables';
+import { createPreparingPool } from './preparedStatements';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 8_000;
+// Starting parallel workers or the JIT compiler takes longer than any of the server's queries.
+const SESSION_SETTINGS =
+  'SET max_parallel_workers_per_gather = 0; SET jit = off';
 const UNIQUE_VIOLATION = '23505';
 
 export type Tables = AccountTables &
@@ -28,6 +32,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // pg emits 'error' on a dropped connection, which ends the process when nothing listens.
   pool.on('error', error =>
@@ -43,7 +48,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

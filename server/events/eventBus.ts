@@ -14,23 +14,14 @@ export interface EventChannel<Payload> {
   payloadType?: Payload;
 }
 
-/** The SQL call that publishes an event, for use inside a larger statement. */
-export function buildNotifyExpression<Payload>(
-  channel: EventChannel<Payload>,
-  payload: Payload,
-) {
-  return sql`pg_notify(${channel.name}, ${JSON.stringify(payload)})`;
-}
-
 /** Reaches every server's subscribers when `transaction` commits. */
 export async function publishEvent<Payload>(
   transaction: Database,
   channel: EventChannel<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await sql`SELECT ${buildNotifyExpression(channel, payload)}`.execute(
-    transaction,
-  );
+  const json = JSON.stringify(payload);
+  await sql`SELECT pg_notify(${channel.name}, ${json})`.execute(transaction);
 }
 
 export type EventBus = ReturnType<typeof createEventBus>;

@@ -1,4 +1,4 @@
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -10,14 +10,8 @@ import { runWorker } from './runWorker';
 const MAINTENANCE_INTERVAL_SECONDS = 10;
 /** With exponential backoff from one second, about two days. */
 const MAX_RETRIES = 17;
-const QUEUE_OPTIONS = {
-  // Above MAX_RETRIES, so that pg-boss never discards a job before its failure is recorded.
-  retryLimit: 1_000,
-  retryDelay: 1,
-  retryBackoff: true,
-  expireInSeconds: 60,
-  retentionMinutes: 365 * 24 * 60,
-};
+// Above MAX_RETRIES, so that pg-boss never discards a job before its failure is recorded.
+const QUEUE_RETRY_LIMIT = 1_000;
 
 /** Names a queue and carries its payload type. */
 export interface JobType<Payload extends object> {
@@ -77,7 +71,29 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
     await boss.deleteJob(job.name, job.id);
   }
 
+  /** pg-boss's SQL interface, so that a job can be part of a larger statement. `runAt` is a time on the server's clock. */
+  function buildInsert<Payload extends object>(
+    type: JobType<Payload>,
+    payload: Payload,
+    runAt: number,
+  ) {
+    if (!workers.has(type.name)) {
+      throw new Error(`No handler is registered for job type "${type.name}"`);
+    }
+    const delayMs = Math.max(0, runAt - clock.now());
+    return sql`
+      INSERT INTO pgboss.job (
+        name, data, start_after, retry_limit, retry_delay, retry_backoff, expire_in, keep_until
+      ) VALUES (
+        ${type.name}, ${JSON.stringify(payload)},
+        now() + ${delayMs} * interval '1 millisecond',
+        ${QUEUE_RETRY_LIMIT}, 1, true, interval '1 minute', now() + interval '1 year'
+      )`;
+  }
+
   return {
+    buildInsert,
+
     /**
      * A job runs at least once, so `handler` must be idempotent. Throwing retries
      * it; after the last retry, `onExhausted` runs and the audit log records it.
@@ -107,23 +123,14 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
       );
     },
 
-    /** Enqueues within `transaction`. `runAt` is a time on the server's clock. */
+    /** Enqueues within `transaction`. */
     async enqueue<Payload extends object>(
       transaction: Database,
       type: JobType<Payload>,
       payload: Payload,
       runAt = clock.now(),
     ): Promise<void> {
-      const jobId = await boss.send(type.name, payload, {
-        startAfter: Math.max(0, runAt - clock.now()) / 1000,
-        db: {
-          executeSql: (text, values) =>
-            transaction.executeQuery(CompiledQuery.raw(text, values)),
-        },
-      });
-      if (!jobId) {
-        throw new Error(`No handler is registered for job type "${type.name}"`);
-      }
+      await buildInsert(type, payload, runAt).execute(transaction);
     },
 
     async start(): Promise<void> {
@@ -134,7 +141,7 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
         );
         await boss.start();
         for (const name of workers.keys()) {
-          await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+          await boss.createQueue(name);
         }
       });
       runningWorkers = [...workers.values()].map(startWorker => startWorker());

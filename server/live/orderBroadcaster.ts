@@ -1,3 +1,4 @@
+import { createBatchQueue } from '../batchQueue';
 import type { ServerContext } from '../context';
 import type { OrderChangedEvent } from '../orders/orderEvents';
 import { mapRowToOrder, selectVisibleOrderRows } from '../orders/orderRecords';
@@ -10,9 +11,6 @@ export function createOrderBroadcaster(
   { db, logger }: ServerContext,
   index: SubscriberIndex,
 ): (event: OrderChangedEvent) => void {
-  const queuedEvents: OrderChangedEvent[] = [];
-  let isDraining = false;
-
   async function broadcastBatch(events: OrderChangedEvent[]): Promise<void> {
     try {
       const orderIds = events.map(event => event.orderId);
@@ -32,21 +30,11 @@ export function createOrderBroadcaster(
     }
   }
 
-  async function drainQueue(): Promise<void> {
-    isDraining = true;
-    while (queuedEvents.length > 0) {
-      await broadcastBatch(queuedEvents.splice(0, MAX_BATCH_SIZE));
-    }
-    isDraining = false;
-  }
+  const enqueueEvent = createBatchQueue(MAX_BATCH_SIZE, broadcastBatch);
 
   return event => {
-    if (index.listOrderSubscribers(event).length === 0) {
-      return;
-    }
-    queuedEvents.push(event);
-    if (!isDraining) {
-      void drainQueue();
+    if (index.listOrderSubscribers(event).length > 0) {
+      void enqueueEvent(event);
     }
   };
 }

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
-import { buildNotifyExpression } from '../events/eventBus';
+import { buildJsonRow } from '../database/jsonRows';
 import { listFollowUpEffects } from './followUpEffects';
 import type { OrderChange } from './orderChanges';
 import { buildOrderChangedEvent, ORDER_CHANGED_CHANNEL } from './orderEvents';
@@ -10,48 +9,23 @@ import {
   loadOrderRecord,
   type OrderRecord,
 } from './orderRecords';
+import type { OrderUpdate } from './orderUpdates';
 
 class VersionConflictError extends Error {}
 
-/** Updates both rows and publishes the change in one statement, provided that nobody else wrote first. */
-async function writeRows(
-  db: Database,
+function buildOrderUpdate(
   { order, payment }: OrderRecord,
   change: OrderChange,
-): Promise<void> {
+): OrderUpdate {
   const isVisibleChange =
     isVisibleStatus(order.status) && (change.order || change.payment?.state);
-  const notification = isVisibleChange
-    ? buildNotifyExpression(
-        ORDER_CHANGED_CHANNEL,
-        buildOrderChangedEvent(order),
-      )
-    : sql`NULL`;
-  await db
-    .with('updatedOrder', query =>
-      query
-        .updateTable('orders')
-        .set({
-          ...change.order,
-          statusHistory: JSON.stringify(order.statusHistory),
-          version: order.version,
-        })
-        .where('id', '=', order.id)
-        .where('version', '=', order.version - 1)
-        .returning('id'),
-    )
-    .with('updatedPayment', query =>
-      query
-        .updateTable('payments')
-        .from('updatedOrder')
-        .set({ ...change.payment, state: payment.state })
-        .whereRef('payments.orderId', '=', 'updatedOrder.id'),
-    )
-    .selectFrom('updatedOrder')
-    .select(notification.as('notification'))
-    .executeTakeFirstOrThrow(
-      () => new VersionConflictError(`Order ${order.id} changed concurrently`),
-    );
+  return {
+    orderId: order.id,
+    expectedVersion: order.version - 1,
+    orderColumns: buildJsonRow({ ...change.order, version: order.version }),
+    paymentColumns: buildJsonRow({ ...change.payment, state: payment.state }),
+    event: isVisibleChange ? buildOrderChangedEvent(order) : null,
+  };
 }
 
 async function saveChange(
@@ -77,7 +51,11 @@ async function saveChange(
     for (const runEffect of effects) {
       await runEffect(db);
     }
-    await writeRows(db, next, change);
+    if (!(await context.updateOrder(db, buildOrderUpdate(next, change)))) {
+      throw new VersionConflictError(
+        `Order ${next.order.id} changed concurrently`,
+      );
+    }
   }
 
   if (effects.length === 0 || context.db.isTransaction) {

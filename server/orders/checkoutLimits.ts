@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MINUTE_MS } from '../../core/time';
 import type { Database } from '../database/database';
+import { executePrepared } from '../database/preparedStatements';
 import { HttpError } from '../http/httpError';
 
 const MAX_UNCONFIRMED_ORDERS = 100;
@@ -14,7 +15,7 @@ interface CheckoutHistory {
 }
 
 /** One round trip for everything that a checkout needs to know about the user's earlier ones. */
-export function readCheckoutHistory(
+export async function readCheckoutHistory(
   db: Database,
   userId: string,
   idempotencyKey: string,
@@ -22,20 +23,22 @@ export function readCheckoutHistory(
 ): Promise<CheckoutHistory> {
   const windowStart = new Date(now - DECLINE_WINDOW_MINUTES * MINUTE_MS);
   const userOrders = sql`FROM orders WHERE user_id = ${userId}`;
-  return db
-    .selectNoFrom([
-      sql<boolean>`EXISTS (
+  const [history] = await executePrepared(
+    db,
+    sql<CheckoutHistory>`
+      SELECT EXISTS (
         SELECT ${userOrders} AND idempotency_key = ${idempotencyKey}
-      )`.as('isKeyUsed'),
-      sql<number>`(
+      ) AS is_key_used, (
         SELECT count(*)::int ${userOrders} AND status IN ('pending', 'placed')
-      )`.as('unconfirmedCount'),
-      sql<number>`(
+      ) AS unconfirmed_count, (
         SELECT count(*)::int ${userOrders} AND status = 'failed'
           AND created_at > ${windowStart} AND failure_code = 'payment_declined'
-      )`.as('declineCount'),
-    ])
-    .executeTakeFirstOrThrow();
+      ) AS decline_count`,
+  );
+  if (!history) {
+    throw new Error(`The checkout history of user ${userId} returned no row`);
+  }
+  return history;
 }
 
 /** Bounds the holds that one account can open, and the cards that it can try. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { User } from '../../core/api/account';
 import { orderRestaurantSchema } from '../../core/api/orders';
 import {
@@ -8,10 +9,14 @@ import {
 } from '../../core/pickup';
 import { TAX_RATE_SCALE } from '../../core/pricing';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import { buildJsonInsert } from '../database/jsonRows';
+import { executePrepared } from '../database/preparedStatements';
 import { publishEvent } from '../events/eventBus';
+import type { JobQueue } from '../jobs/jobQueue';
 import type { PaymentSource } from '../payments/processor';
 import { buildLeaseFields } from '../payments/settleOrder';
-import { enqueueSettlement } from '../payments/settleOrderJob';
+import { SETTLE_ORDER_JOB } from '../payments/settleOrderJob';
 import { buildPlacedChange } from './orderChanges';
 import { buildOrderChangedEvent, ORDER_CHANGED_CHANNEL } from './orderEvents';
 import type { OrderRecord } from './orderRecords';
@@ -106,6 +111,31 @@ function buildPaymentRow(
   };
 }
 
+/** Inserts the order, its payment and its jobs in one statement. */
+async function insertRows(
+  db: Database,
+  jobs: JobQueue,
+  { order, payment }: OrderRecord,
+): Promise<void> {
+  const buildJobInsert = (dueAt: number) =>
+    jobs.buildInsert(SETTLE_ORDER_JOB, { orderId: order.id, dueAt }, dueAt);
+  const deadlineAt = order.acceptDeadlineAt.getTime();
+  // The deadline job also recovers from a crash while authorizing, so a distant deadline needs an earlier job too.
+  const recoveryAt = order.createdAt.getTime() + ACCEPT_TIMEOUT_MS;
+  const recoveryJob =
+    recoveryAt < deadlineAt
+      ? sql`, recovery_job AS (${buildJobInsert(recoveryAt)})`
+      : sql``;
+  await executePrepared(
+    db,
+    sql`
+      WITH inserted_order AS (${buildJsonInsert('orders', order)}),
+        inserted_payment AS (${buildJsonInsert('payments', payment)})
+        ${recoveryJob}
+      ${buildJobInsert(deadlineAt)}`,
+  );
+}
+
 /**
  * Commits a pending order, the intent to authorize it (already leased to the
  * caller) and its deadline job. With no `source`, the order is placed at once.
@@ -123,34 +153,23 @@ export async function insertOrder(
         ...pendingOrder,
         ...buildPlacedChange(pendingOrder, quote.quotedAt).order,
       };
-  const payment = buildPaymentRow(order, source, clock.now());
-  // The deadline job also recovers from a crash while authorizing, so a distant deadline needs an earlier job too.
-  const jobTimes = new Set([
-    quote.quotedAt + ACCEPT_TIMEOUT_MS,
-    order.acceptDeadlineAt.getTime(),
-  ]);
+  const record = {
+    order,
+    payment: buildPaymentRow(order, source, clock.now()),
+  };
 
+  // A single statement is atomic without the two round trips of a transaction.
+  if (quote.restaurant.slotOrderLimit === null && order.status === 'pending') {
+    await insertRows(db, jobs, record);
+    return record;
+  }
   await db.transaction().execute(async transaction => {
     await reserveSlot(transaction, quote.restaurant, order);
-    await transaction
-      .with('insertedOrder', query =>
-        query.insertInto('orders').values({
-          ...order,
-          restaurant: JSON.stringify(order.restaurant),
-          lines: JSON.stringify(order.lines),
-          statusHistory: JSON.stringify(order.statusHistory),
-        }),
-      )
-      .insertInto('payments')
-      .values(payment)
-      .execute();
-    for (const dueAt of jobTimes) {
-      await enqueueSettlement(jobs, transaction, order.id, dueAt);
-    }
+    await insertRows(transaction, jobs, record);
     if (order.status === 'placed') {
       const event = buildOrderChangedEvent(order);
       await publishEvent(transaction, ORDER_CHANGED_CHANNEL, event);
     }
   });
-  return { order, payment };
+  return record;
 }
