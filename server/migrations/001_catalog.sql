@@ -52,6 +52,7 @@ CREATE TABLE restaurants (
   ) STORED
 );
 CREATE INDEX restaurants_airport ON restaurants (airport_id);
+CREATE INDEX restaurants_name ON restaurants (name, id);
 
 CREATE TABLE images (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

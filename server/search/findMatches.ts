@@ -47,8 +47,16 @@ export async function findMatches(
     .where('airportId', '=', airportId)
     .where('listed', '=', true);
   let dishes = db
-    .selectFrom('menuItems')
-    .innerJoin('restaurants', 'restaurants.id', 'menuItems.restaurantId')
+    .selectFrom('restaurants')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('menuItems')
+        .selectAll()
+        .whereRef('restaurantId', '=', 'restaurants.id')
+        // Stops the planner from flattening this into a scan of every airport's items.
+        .offset(0)
+        .as('menuItems'),
+    )
     .select(DISH_COLUMNS)
     .where('airportId', '=', airportId)
     .where('listed', '=', true)

@@ -18,9 +18,10 @@ export async function loadVocabulary(
       SELECT unnest(tsvector_to_array(search_vector))
       FROM restaurants WHERE airport_id = ${airportId}
       UNION
-      SELECT unnest(tsvector_to_array(menu_items.search_vector))
-      FROM menu_items JOIN restaurants ON restaurants.id = restaurant_id
-      WHERE airport_id = ${airportId}
+      SELECT unnest(tsvector_to_array(search_vector))
+      FROM menu_items WHERE restaurant_id = ANY(ARRAY(
+        SELECT id FROM restaurants WHERE airport_id = ${airportId}
+      ))
     )) AS words`.execute(db);
   const vocabulary: Vocabulary = new SearchableMap();
   rows[0]?.words.forEach(word => vocabulary.set(word, true));
