@@ -1,5 +1,6 @@
 import { IMAGE_WIDTHS } from '../../core/limits';
 import { HttpError } from '../http/httpError';
+import { loadSharp } from './loadSharp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 50;
@@ -48,9 +49,7 @@ function assertDimensions(width: number, height: number): void {
 export async function createImageVariants(
   upload: Buffer,
 ): Promise<ImageVariant[]> {
-  // Loaded on the first upload, as libvips adds tens of megabytes to the process.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
+  const sharp = await loadSharp();
 
   // Reads only the header, so an oversize picture is refused before it is decoded.
   const { format, autoOrient } = await sharp(upload, {
