@@ -16,6 +16,7 @@ import CheckoutBill from './CheckoutBill';
 import CheckoutFooter from './CheckoutFooter';
 import { listBlockingProblems, type CheckoutActions } from './checkoutProblems';
 import ConfirmationTimeNotice from './ConfirmationTimeNotice';
+import OfferSuggestion from './OfferSuggestion';
 import PaymentMethodSheet from './PaymentMethodSheet';
 import PaymentProgress, { type PaymentStep } from './PaymentProgress';
 import PickupCard from './PickupCard';
@@ -109,6 +110,7 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
       {selection.canSaveMethod && totals.totalCents > 0 && (
         <SaveMethodCard selection={selection} />
       )}
+      {!cart.coupon && <OfferSuggestion cart={cart} />}
       <CheckoutBill cart={cart} />
       <PaymentMethodSheet
         visible={isSheetVisible}

@@ -93,7 +93,6 @@ export function usePlaceOrder(cart: CartSummary, selection: PaymentSelection) {
       const order = await api.orders.createOrder(request, idempotencyKey);
       completeCheckout(queryClient, order);
       haptics.playEffect('success');
-      // The first order is when the reason for notifications is evident.
       if (permission === 'undetermined' && user?.pushEnabled) {
         requestPermission();
       }

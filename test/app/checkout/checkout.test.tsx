@@ -120,6 +120,14 @@ describe('paying', () => {
     ).toBeVisible();
   });
 
+  test('an offer that fits the cart is applied in one tap', async () => {
+    await renderCheckout();
+    await pressButton('Use WELCOME10');
+    expect(
+      await screen.findByRole('button', { name: 'Pay $11.76' }),
+    ).toBeEnabled();
+  });
+
   test('Pay is disabled while offline', async () => {
     const { setOffline } = await renderCheckout();
     await findEnabledPayButton();
