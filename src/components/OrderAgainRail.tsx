@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { listRepeatableOrders } from '../../core/reorder';
+import { getLinesSignature, listRepeatableOrders } from '../../core/reorder';
 import OrderAgainCard from '../orders/OrderAgainCard';
 import { useRestaurants } from '../queries/catalog';
-import { usePastOrders } from '../queries/orders';
+import { useActiveOrders, usePastOrders } from '../queries/orders';
 import { spacing } from '../theme';
 import SectionTitle from './SectionTitle';
 
@@ -12,20 +12,24 @@ const MAX_CARD_COUNT = 5;
 /** Recent distinct orders at this airport, each one tap from Checkout. */
 export default function OrderAgainRail({ airportId }: { airportId: string }) {
   const { data: pastOrders } = usePastOrders();
+  const { data: activeOrders } = useActiveOrders();
   const { data: restaurants } = useRestaurants(airportId);
 
-  const suggestions = useMemo(
-    () =>
-      listRepeatableOrders(pastOrders ?? [])
-        .flatMap(order => {
-          const restaurant = restaurants?.find(
-            ({ id }) => id === order.restaurantId,
-          );
-          return restaurant ? [{ order, restaurant }] : [];
-        })
-        .slice(0, MAX_CARD_COUNT),
-    [pastOrders, restaurants],
-  );
+  const suggestions = useMemo(() => {
+    // Suggesting an order that is already active would invite a duplicate.
+    const activeSignatures = new Set(
+      activeOrders?.map(order => getLinesSignature(order.lines)),
+    );
+    return listRepeatableOrders(pastOrders ?? [])
+      .filter(order => !activeSignatures.has(getLinesSignature(order.lines)))
+      .flatMap(order => {
+        const restaurant = restaurants?.find(
+          ({ id }) => id === order.restaurantId,
+        );
+        return restaurant ? [{ order, restaurant }] : [];
+      })
+      .slice(0, MAX_CARD_COUNT);
+  }, [activeOrders, pastOrders, restaurants]);
   if (suggestions.length === 0) {
     return null;
   }

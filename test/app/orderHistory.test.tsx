@@ -150,6 +150,27 @@ describe('Reorder', () => {
     expect(getCurrentRouteName()).toBe('Cart');
   });
 
+  test('Order again omits an order while an identical one is active', async () => {
+    await renderWithOrder(COLLECTED, {
+      path: '',
+      prepare({ controls }) {
+        const [line] = controls.data.orders[0].lines;
+        controls.data.orders.push(
+          buildFakeOrder({ id: 'active' }),
+          buildFakeOrder({
+            ...COLLECTED,
+            id: 'double',
+            lines: [{ ...line, quantity: 2 }],
+          }),
+        );
+      },
+    });
+    await screen.findByLabelText(/^Track order/);
+    expect(await screen.findByLabelText(/^Order again/)).toHaveTextContent(
+      /2 × Classic Burger/,
+    );
+  });
+
   test('Order again asks before replacing other items from the same restaurant', async () => {
     await renderWithOrder(COLLECTED, {
       path: '',

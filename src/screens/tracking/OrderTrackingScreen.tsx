@@ -57,12 +57,12 @@ export default function OrderTrackingScreen({
         now={now}
         updatedAt={convertToServerTime(query.dataUpdatedAt)}
       />
+      <StartWalkingHint order={order} />
       {canTravelerCancel(order.status) && (
         <CancelOrderButton orderId={orderId} />
       )}
       {isActive && (
         <>
-          <StartWalkingHint order={order} />
           {order.status !== 'ready' && <NotificationBanner />}
           <PickupMapCard order={order} />
         </>
