@@ -16,10 +16,22 @@ function normalizeForSearch(text: string): string {
   return foldText(text).replace(/['’.,]/g, '');
 }
 
-/** True if `text` contains every word of `query`, ignoring case, accents and apostrophes. */
-export function matchesQuery(text: string, query: string): boolean {
-  const normalizedText = normalizeForSearch(text);
-  return normalizeForSearch(query)
-    .split(/\s+/)
-    .every(word => normalizedText.includes(word));
+/**
+ * Returns a function that lists the items whose text contains every word of a
+ * query, ignoring case, accents and apostrophes. Each text is normalized once.
+ */
+export function createTextFilter<Item>(
+  items: Item[],
+  getText: (item: Item) => string,
+): (query: string) => Item[] {
+  const entries = items.map(item => ({
+    item,
+    text: normalizeForSearch(getText(item)),
+  }));
+  return query => {
+    const words = normalizeForSearch(query).split(/\s+/);
+    return entries
+      .filter(({ text }) => words.every(word => text.includes(word)))
+      .map(({ item }) => item);
+  };
 }

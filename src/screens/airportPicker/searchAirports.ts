@@ -1,13 +1,13 @@
 import type { Airport } from '../../../core/api/airports';
-import { matchesQuery } from '../../../core/text';
+import { createTextFilter } from '../../../core/text';
 
 /** Matches code, name and city. An airport whose code starts with `query` comes first. */
 export function searchAirports(airports: Airport[], query: string): Airport[] {
   const codePrefix = query.trim().toUpperCase();
   const getRank = ({ code }: Airport) => (code.startsWith(codePrefix) ? 0 : 1);
-  return airports
-    .filter(({ code, name, city }) =>
-      matchesQuery(`${code} ${name} ${city}`, query),
-    )
-    .sort((a, b) => getRank(a) - getRank(b));
+  const filterAirports = createTextFilter(
+    airports,
+    ({ code, name, city }) => `${code} ${name} ${city}`,
+  );
+  return filterAirports(query).sort((a, b) => getRank(a) - getRank(b));
 }

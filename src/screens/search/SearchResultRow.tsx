@@ -5,17 +5,12 @@ import { formatCents } from '../../../core/money';
 import AppText from '../../components/AppText';
 import OpenStatus from '../../components/OpenStatus';
 import RemoteImage from '../../components/RemoteImage';
-import SectionTitle from '../../components/SectionTitle';
 import Touchable from '../../components/Touchable';
 import { radii, spacing } from '../../theme';
-import type { SearchRow } from './useSearchResults';
+import type { SearchMatch } from './useSearchResults';
 
-function SearchResultRow({ row }: { row: SearchRow }) {
+function SearchResultRow({ restaurant, dish }: SearchMatch) {
   const navigation = useNavigation();
-  if (row.type === 'heading') {
-    return <SectionTitle title={row.title} style={styles.heading} />;
-  }
-  const { restaurant, dish } = row;
   const { name, imageUrl } = dish ?? restaurant;
   const subtitle = `${dish ? restaurant.name : restaurant.cuisine} · ${
     restaurant.terminal
@@ -56,11 +51,6 @@ function SearchResultRow({ row }: { row: SearchRow }) {
 export default memo(SearchResultRow);
 
 const styles = StyleSheet.create({
-  heading: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import Notice from '../../components/Notice';
 import QueryFallback from '../../components/QueryFallback';
+import SectionTitle from '../../components/SectionTitle';
 import SkeletonList from '../../components/SkeletonList';
 import { useRestaurants } from '../../queries/catalog';
 import { spacing } from '../../theme';
@@ -18,8 +19,12 @@ interface SearchResultsProps {
   onSelectSuggestion(query: string): void;
 }
 
-function renderRow({ item }: { item: SearchRow }) {
-  return <SearchResultRow row={item} />;
+function renderRow({ item: row }: { item: SearchRow }) {
+  return row.type === 'heading' ? (
+    <SectionTitle title={row.title} style={styles.heading} />
+  ) : (
+    <SearchResultRow restaurant={row.restaurant} dish={row.dish} />
+  );
 }
 
 function SearchResults({
@@ -87,5 +92,10 @@ function SearchResults({
 export default memo(SearchResults);
 
 const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   notice: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
 });

@@ -1,28 +1,30 @@
 import { useMemo } from 'react';
 import type { Restaurant } from '../../../core/api/restaurants';
 import type { SearchResults } from '../../../core/api/search';
-import { matchesQuery } from '../../../core/text';
+import { createTextFilter } from '../../../core/text';
 import { useIsOffline } from '../../connection/connectionState';
 import { useSearch } from '../../queries/catalog';
 import { useFilterStore } from '../../store/filterStore';
 
+export interface SearchMatch {
+  restaurant: Restaurant;
+  dish?: SearchResults['dishes'][number];
+}
+
 export type SearchRow =
   | { type: 'heading'; key: string; title: string }
-  | {
-      type: 'restaurant' | 'dish';
-      key: string;
-      restaurant: Restaurant;
-      dish?: SearchResults['dishes'][number];
-    };
+  | ({ type: 'restaurant' | 'dish'; key: string } & SearchMatch);
 
 function searchCachedRestaurants(
   restaurants: Restaurant[],
   query: string,
 ): SearchResults {
+  const filterRestaurants = createTextFilter(
+    restaurants,
+    ({ name, cuisine }) => `${name} ${cuisine}`,
+  );
   return {
-    restaurantIds: restaurants
-      .filter(({ name, cuisine }) => matchesQuery(`${name} ${cuisine}`, query))
-      .map(({ id }) => id),
+    restaurantIds: filterRestaurants(query).map(({ id }) => id),
     dishes: [],
   };
 }

@@ -4,6 +4,7 @@ import {
   flameOutline,
   notificationsOutline,
 } from 'ionicons/icons';
+import { useDeferredValue } from 'react';
 import Icon from '../../components/Icon';
 import Skeleton from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
@@ -11,6 +12,8 @@ import { BOARD_COLUMNS, groupOrdersByColumn } from '../../kitchen/boardColumns';
 import { useKitchen } from '../../kitchen/useKitchen';
 import styles from './Board.module.css';
 import OrderCard, { type OrderSelection } from './OrderCard';
+
+const INITIAL_CARD_COUNT = 6;
 
 const COLUMN_CONTENT = {
   new: {
@@ -44,6 +47,10 @@ export default function BoardColumns({ onSelect }: BoardColumnsProps) {
   const hasLoaded = useKitchen(state => state.hasLoaded);
   const ordersById = useKitchen(state => state.ordersById);
   const ordersByColumn = groupOrdersByColumn(ordersById.values(), now);
+  // The top of each column paints first; a full board's other cards render in the background.
+  const cardLimit = useDeferredValue(hasLoaded, false)
+    ? Infinity
+    : INITIAL_CARD_COUNT;
 
   return (
     <div className={styles.columns}>
@@ -66,7 +73,7 @@ export default function BoardColumns({ onSelect }: BoardColumnsProps) {
               )}
             </h2>
             <div className={styles.cards}>
-              {orders.map(order => (
+              {orders.slice(0, cardLimit).map(order => (
                 <OrderCard
                   key={order.id}
                   order={order}

@@ -1,7 +1,7 @@
 import { searchOutline } from 'ionicons/icons';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { MenuItem } from '../../../../core/api/menus';
-import { matchesQuery } from '../../../../core/text';
+import { createTextFilter } from '../../../../core/text';
 import { useMenu } from '../../api/menu';
 import CheckboxField from '../../components/CheckboxField';
 import Dialog from '../../components/Dialog';
@@ -14,22 +14,25 @@ import SoldOutRow from './SoldOutRow';
 
 const MAX_VISIBLE_ITEMS = 60;
 
+function listItemAndOptions(item: MenuItem) {
+  return [item, ...item.modifierGroups.flatMap(group => group.options)];
+}
+
+function getSearchText(item: MenuItem): string {
+  const names = listItemAndOptions(item).map(({ name }) => name);
+  return [item.category, ...names].join(' ');
+}
+
 function filterItems(
   items: MenuItem[],
   query: string,
   isSoldOutOnly: boolean,
 ): MenuItem[] {
-  return items.filter(item => {
-    const parts = [
-      item,
-      ...item.modifierGroups.flatMap(group => group.options),
-    ];
-    const names = [item.category, ...parts.map(part => part.name)].join(' ');
-    return (
-      (!isSoldOutOnly || parts.some(part => part.soldOut)) &&
-      matchesQuery(names, query)
-    );
-  });
+  const filterByText = createTextFilter(items, getSearchText);
+  return filterByText(query).filter(
+    item =>
+      !isSoldOutOnly || listItemAndOptions(item).some(({ soldOut }) => soldOut),
+  );
 }
 
 interface SoldOutDialogProps {

@@ -2,7 +2,7 @@ import { searchOutline } from 'ionicons/icons';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { MenuItem } from '../../../../core/api/menus';
 import { groupByCategory } from '../../../../core/menuCategories';
-import { matchesQuery } from '../../../../core/text';
+import { createTextFilter } from '../../../../core/text';
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/SearchField';
 import Stack from '../../components/Stack';
@@ -31,12 +31,13 @@ export default function MenuBrowser({
   const selectedCategory = query
     ? undefined
     : categories.find(({ name }) => name === selectedName);
+  const filterItems = useMemo(
+    () => createTextFilter(items, item => item.name),
+    [items],
+  );
   const matchingItems = useMemo(
-    () =>
-      query
-        ? items.filter(item => matchesQuery(item.name, query))
-        : selectedCategory?.items ?? items,
-    [items, query, selectedCategory],
+    () => (query ? filterItems(query) : selectedCategory?.items ?? items),
+    [items, filterItems, query, selectedCategory],
   );
 
   function renderFilter(name: string | undefined, itemCount: number) {
