@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSheetFocus } from '../hooks/useSheetFocus';
 import { useSheetStore } from '../store/sheetStore';
 
 /**
@@ -9,11 +10,15 @@ import { useSheetStore } from '../store/sheetStore';
 export default function SheetHost({ children }: { children: ReactNode }) {
   const sheets = Object.entries(useSheetStore());
   const isCovered = sheets.some(([, sheet]) => sheet.isOpen);
+  // Changing `inert` recalculates every descendant's style, so it waits until the tap has painted.
+  const isInert = useDeferredValue(isCovered);
+  const { sheetRef, recordOpener } = useSheetFocus(isInert);
   return (
     <>
       <View
         aria-hidden={isCovered}
-        inert={isCovered}
+        inert={isInert}
+        onFocus={recordOpener}
         collapsable={false}
         style={styles.content}
       >
@@ -22,9 +27,16 @@ export default function SheetHost({ children }: { children: ReactNode }) {
       {sheets.map(([id, sheet]) => (
         <View
           key={id}
+          ref={sheet.isOpen ? sheetRef : undefined}
+          tabIndex={-1}
+          onKeyDownCapture={event => {
+            if (sheet.isOpen && event.nativeEvent.key === 'Escape') {
+              sheet.onClose();
+            }
+          }}
           aria-hidden={!sheet.isOpen}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.sheet]}
         >
           {sheet.element}
         </View>
@@ -35,4 +47,5 @@ export default function SheetHost({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  sheet: { outlineStyle: 'solid', outlineWidth: 0 },
 });

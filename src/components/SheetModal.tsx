@@ -98,6 +98,7 @@ export default function SheetModal(props: SheetModalProps) {
     setSheet(id, {
       element: <AnimatedSheet {...props} id={id} />,
       isOpen: true,
+      onClose: props.onClose,
     });
   }, [id, props]);
 

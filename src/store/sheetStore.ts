@@ -5,6 +5,7 @@ interface HostedSheet {
   element: ReactElement;
   /** False while the sheet slides out. */
   isOpen: boolean;
+  onClose(): void;
 }
 
 /** The sheets that SheetHost renders, by id. */

@@ -4,9 +4,11 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     inert?: boolean;
+    onKeyDownCapture?(event: { nativeEvent: { key: string } }): void;
   }
 
   interface ViewStyle {
-    visibility?: 'hidden' | 'visible';
+    contain?: 'strict';
+    contentVisibility?: 'hidden';
   }
 }

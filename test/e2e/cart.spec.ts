@@ -167,3 +167,15 @@ test('lines, notes, pickup time and coupon survive a restart', async ({
   ).toBeChecked();
   await expect(getBillRow(page, 'Discount')).toContainText('WELCOME10');
 });
+
+test('Escape closes a sheet and returns the focus to its row', async ({
+  page,
+}) => {
+  await openMenu(page);
+  const sheet = await openItemSheet(page, 'Classic Burger');
+
+  await page.keyboard.press('Escape');
+
+  await expect(sheet).toBeHidden();
+  await expect(getButton(page, 'Classic Burger')).toBeFocused();
+});
