@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   DIETARY_TAG_LABELS,
   DIETARY_TAGS,
@@ -7,7 +8,7 @@ import { toggleDietaryTag, useFilterStore } from '../store/filterStore';
 import Chip from './Chip';
 
 /** The dietary filter, shared by Home, Search and Menu. Place it in a ChipRow. */
-export default function DietaryChips({
+function DietaryChips({
   tags = DIETARY_TAGS,
 }: {
   tags?: readonly DietaryTag[];
@@ -22,3 +23,5 @@ export default function DietaryChips({
     />
   ));
 }
+
+export default memo(DietaryChips);

@@ -1,6 +1,7 @@
 import Ionicons, {
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { colors, type ColorName } from '../theme';
 
@@ -14,12 +15,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers; the enclosing control or adjacent text provides the name. */
-export default function Icon({
-  name,
-  size = 20,
-  color = 'heading',
-  style,
-}: IconProps) {
+function Icon({ name, size = 20, color = 'heading', style }: IconProps) {
   return (
     <Ionicons
       aria-hidden
@@ -31,3 +27,5 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);

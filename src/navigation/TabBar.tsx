@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActiveOrderBar from '../components/ActiveOrderBar';
 import AppText from '../components/AppText';
@@ -20,6 +20,13 @@ interface TabBarProps extends BottomTabBarProps {
   onFloatingBarsLayout(height: number): void;
 }
 
+const FloatingBars = memo(() => (
+  <>
+    <ActiveOrderBar />
+    <CartBar />
+  </>
+));
+
 /** The tabs, with the active-order bar and the cart bar floating above them. */
 export default function TabBar({
   state,
@@ -36,8 +43,7 @@ export default function TabBar({
         }
         style={[styles.floatingBars, { bottom: tabsHeight }]}
       >
-        <ActiveOrderBar />
-        <CartBar />
+        <FloatingBars />
       </View>
       <View
         role="tablist"

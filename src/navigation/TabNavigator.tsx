@@ -2,21 +2,20 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { FloatingBarInsetContext } from '../context/FloatingBarInsetContext';
 import HomeScreen from '../screens/home/HomeScreen';
 import type { TabParamList } from '../types/navigation';
 import { renderScreenLayout } from './coveredScreens';
-import { schedulePreload } from './createLazyScreen';
 import { AccountScreen, OffersScreen, OrdersScreen } from './lazyScreens';
 import TabBar from './TabBar';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export default function TabNavigator() {
   const [floatingBarsHeight, setFloatingBarsHeight] = useState(0);
-  useFocusEffect(schedulePreload);
+  const preloadedTabs = usePreloadedTabs();
 
   const renderTabBar = useCallback(
     (props: BottomTabBarProps) => (
@@ -30,7 +29,10 @@ export default function TabNavigator() {
       <Tab.Navigator
         tabBar={renderTabBar}
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          lazy: !preloadedTabs.includes(route.name),
+        })}
       >
         <Tab.Screen name="Eat" component={HomeScreen} />
         <Tab.Screen name="Orders" component={OrdersScreen} />

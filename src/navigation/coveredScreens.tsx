@@ -34,6 +34,7 @@ export function renderScreenLayout({ children }: ScreenLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  covered: { visibility: 'hidden' },
+  screen: { flex: 1, contain: 'strict' },
+  // Unlike `visibility`, it is not inherited, so no descendant's style is recalculated.
+  covered: { contentVisibility: 'hidden' },
 });

@@ -12,7 +12,9 @@ import ScreenHeader from '../components/ScreenHeader';
 // Lets the first screen render before the others load.
 const PRELOAD_DELAY_MS = 500;
 
-const preloaders: (() => Promise<void>)[] = [];
+type PreloadTask = () => Promise<void>;
+
+const preloaders: PreloadTask[] = [];
 
 function ScreenFallback({ hasFailed, onRetry }: LazyFallbackProps) {
   const isTab = useNavigationState(state => state.type === 'tab');
@@ -27,17 +29,30 @@ function ScreenFallback({ hasFailed, onRetry }: LazyFallbackProps) {
 
 export function createLazyScreen<Props extends object>(
   importScreen: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
+) {
   const LazyScreen = createLazyComponent(importScreen, ScreenFallback);
   preloaders.push(LazyScreen.preload);
   return LazyScreen;
 }
 
-/** Loads every lazy screen after a short delay. Returns the function that cancels it. */
-export function schedulePreload(): () => void {
-  const timer = setTimeout(
-    () => preloaders.forEach(preload => preload()),
-    PRELOAD_DELAY_MS,
-  );
-  return () => clearTimeout(timer);
+/**
+ * After a short delay, runs `priorityTasks` and then loads every lazy screen.
+ * Returns the function that cancels the remaining tasks.
+ */
+export function schedulePreload(priorityTasks: PreloadTask[] = []): () => void {
+  let tasks = [...priorityTasks, ...preloaders];
+  let timer = setTimeout(runNextTask, PRELOAD_DELAY_MS);
+
+  // One task per timer, so that a tap never waits for more than one screen.
+  async function runNextTask() {
+    await tasks.shift()?.();
+    if (tasks.length > 0) {
+      timer = setTimeout(runNextTask, 0);
+    }
+  }
+
+  return () => {
+    tasks = [];
+    clearTimeout(timer);
+  };
 }
