@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 import { buildJsonRow } from '../database/jsonRows';
 import { listFollowUpEffects } from './followUpEffects';
 import type { OrderChange } from './orderChanges';
-import { buildOrderChangedEvent, ORDER_CHANGED_CHANNEL } from './orderEvents';
+import { buildOrderChangedEvent } from './orderEvents';
 import {
   isVisibleStatus,
   loadOrderRecord,

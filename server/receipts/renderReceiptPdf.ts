@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Order, OrderLine } from '../../core/api/orders';
 import { LOGO_CORNER_RADIUS, LOGO_PATH, LOGO_SIZE } from '../../core/logo';
 import { formatCents } from '../../core/money';
@@ -134,6 +135,7 @@ function drawAmount(
 }
 
 function drawTotals(pdf: Pdf, order: Order): void {
+  reserveHeight(pdf, SUMMARY_HEIGHT);
   for (const { label, amount } of listAmountRows(order)) {
     drawAmount(pdf, 'body', label, amount);
   }
@@ -168,23 +170,39 @@ function drawPayment(pdf: Pdf, order: Order): void {
   drawRow(pdf, [{ text: footer, style: 'caption' }]);
 }
 
-export function renderReceiptPdf(order: Order): Promise<Buffer> {
-  const pdf = createPdf(`Preboard receipt ${order.pickupCode}`);
-  drawHeader(pdf, order);
-  drawOrderDetails(pdf, order);
-
+async function drawItems(pdf: Pdf, order: Order): Promise<void> {
   drawTableRow(pdf, 'strong', ['Qty', 'Item', 'Each', 'Amount']);
   drawDivider(pdf, 7);
   for (const line of order.lines) {
+    await yieldToEventLoop();
     drawItem(pdf, line);
   }
   if (order.note) {
     drawRow(pdf, [{ text: `Order note: ${order.note}`, style: 'caption' }], 8);
   }
+}
 
-  reserveHeight(pdf, SUMMARY_HEIGHT);
-  drawTotals(pdf, order);
-  drawPayment(pdf, order);
+async function drawReceipt(order: Order): Promise<Buffer> {
+  const pdf = createPdf(`Preboard receipt ${order.pickupCode}`);
+  for (const drawSection of [
+    drawHeader,
+    drawOrderDetails,
+    drawItems,
+    drawTotals,
+    drawPayment,
+  ]) {
+    await drawSection(pdf, order);
+    await yieldToEventLoop();
+  }
   pdf.end();
   return buffer(pdf);
+}
+
+let previousRender: Promise<unknown> = Promise.resolve();
+
+/** Receipts are CPU-bound, so they render one at a time and yield to other requests between sections. */
+export function renderReceiptPdf(order: Order): Promise<Buffer> {
+  const render = previousRender.then(() => drawReceipt(order));
+  previousRender = Promise.allSettled([render]);
+  return render;
 }
