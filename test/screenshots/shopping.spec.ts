@@ -44,7 +44,7 @@ test('home', async ({ page }) => {
 test('loading and failed requests', async ({ page }) => {
   await page.route('**/restaurants?*', () => {});
   await page.goto('/app/airport/JFK');
-  await captureWithText(page, 'home-loading', 'Picking up at');
+  await captureWithText(page, 'home-loading', 'Search food');
   await page.route('**/menu', route => route.abort());
   await page.goto(`/app/menu/${BURGER_MENU.restaurant.id}`);
   await captureWithText(page, 'menu-no-connection', 'No connection');

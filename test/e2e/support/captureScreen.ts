@@ -11,6 +11,9 @@ export const CONSOLE_VIEWPORTS = [
   { width: 1024, height: 768 },
   { width: 1440, height: 900 },
 ];
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+  'a[href], button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
 const LAYOUT_IDLE_MS = 150;
 const LAYOUT_TIMEOUT_MS = 2_000;
 
@@ -88,13 +91,39 @@ export async function expectNoAxeViolations(page: Page, screenName: string) {
   expect.soft(descriptions, `axe violations on ${screenName}`).toEqual([]);
 }
 
-/** Saves screenshots/NAME-WIDTHxHEIGHT.png at each size, plus NAME-large-text.png for the app, and runs axe. */
+/** A soft assertion that every visible control is at least MIN_TARGET_SIZE wide and tall. */
+async function expectMinimumTargetSize(page: Page, screenName: string) {
+  const descriptions = await page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minSize) =>
+        controls.flatMap(control => {
+          const { width, height } = control.getBoundingClientRect();
+          const name = control.ariaLabel ?? control.textContent;
+          const isSmall = Math.round(Math.min(width, height)) < minSize;
+          return isSmall && !control.closest('[inert]')
+            ? `${name}: ${width}x${height}`
+            : [];
+        }),
+      MIN_TARGET_SIZE,
+    );
+  expect.soft(descriptions, `small targets on ${screenName}`).toEqual([]);
+}
+
+/**
+ * Saves screenshots/NAME-WIDTHxHEIGHT.png at each size and runs axe. For the
+ * app, it also checks target sizes and saves NAME-large-text.png.
+ */
 export async function captureScreen(page: Page, name: string) {
   const originalViewport = page.viewportSize()!;
   const isConsole = new URL(page.url()).pathname.startsWith('/console');
   for (const viewport of isConsole ? CONSOLE_VIEWPORTS : PHONE_VIEWPORTS) {
     await page.setViewportSize(viewport);
     await saveScreenshot(page, `${name}-${viewport.width}x${viewport.height}`);
+    if (!isConsole) {
+      await expectMinimumTargetSize(page, name);
+    }
   }
   await expectNoAxeViolations(page, name);
   if (!isConsole) {
