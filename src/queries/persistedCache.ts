@@ -100,6 +100,7 @@ export function createPersistedCache(queryClient: QueryClient) {
           queryCache.remove(query);
         }
       }
+      queryClient.getMutationCache().clear();
       await userPersister.removeQueries();
     },
   };

@@ -11,7 +11,8 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // With a finite gcTime, a pending mutation whose screen has closed re-arms its timer until it settles.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
