@@ -26,3 +26,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// Tabs that mount on a timer would make the rendered tree depend on the machine's speed.
+jest.mock('../../../src/navigation/usePreloadedTabs', () => ({
+  usePreloadedTabs: () => [],
+}));
