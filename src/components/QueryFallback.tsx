@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage, isOfflineError } from '../api/ApiError';
+import { useFloatingBarInset } from '../context/FloatingBarInsetContext';
 import EmptyState from './EmptyState';
 import SkeletonList from './SkeletonList';
 
@@ -15,12 +16,13 @@ export default function QueryFallback({
   query,
   placeholder = <SkeletonList />,
 }: QueryFallbackProps) {
+  const paddingBottom = useFloatingBarInset();
   if (!query.error) {
     return placeholder;
   }
   const isOffline = isOfflineError(query.error);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         title={isOffline ? 'No connection' : "That didn't load"}
