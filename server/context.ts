@@ -5,6 +5,7 @@ import type { Database } from './database/database';
 import type { EventBus } from './events/eventBus';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { CheckoutHistoryReader } from './orders/checkoutLimits';
 import type { OrderUpdater } from './orders/orderUpdates';
 import type { PaymentProcessor } from './payments/processor';
 import type { Settings } from './settings';
@@ -23,5 +24,6 @@ export interface ServerContext extends ServerDependencies {
   jobs: JobQueue;
   mailer: Mailer;
   catalog: Catalog;
+  readCheckoutHistory: CheckoutHistoryReader;
   updateOrder: OrderUpdater;
 }

@@ -8,6 +8,7 @@ import { createJobQueue } from './jobs/jobQueue';
 import { createMailer } from './mail/mailer';
 import { SEND_MAIL_JOB } from './mail/sendMailJob';
 import { SERVER_MODULES, type ServerModule } from './modules';
+import { createCheckoutHistoryReader } from './orders/checkoutLimits';
 import { createOrderUpdater } from './orders/orderUpdates';
 
 const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 50;
@@ -49,6 +50,7 @@ export async function startServer(
     jobs,
     mailer,
     catalog: createCatalog(db, events),
+    readCheckoutHistory: createCheckoutHistoryReader(db, clock),
     updateOrder: createOrderUpdater(db),
   };
 

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { MenuItem } from '../../core/api/menus';
 import type { Restaurant } from '../../core/api/restaurants';
+import { createBatchQueue } from '../batchQueue';
 import type { Database } from '../database/database';
 import type { EventBus } from '../events/eventBus';
 import { createNotFoundError } from '../http/httpError';
@@ -23,6 +24,7 @@ import { createVersionedCache } from './versionedCache';
 
 const MAX_CACHED_RESTAURANTS = 5_000;
 const MAX_CACHED_MENU_BYTES = 24 * 1024 * 1024;
+const MAX_ORDERS_PER_ITEM_QUERY = 50;
 
 /** Reads come from memory, less than one second behind the database. An unknown id throws a 404 HttpError. */
 export interface Catalog {
@@ -93,6 +95,11 @@ export function createCatalog(db: Database, events: EventBus): Catalog {
   const caches = createCatalogCaches();
   const tracker = createAirportVersionTracker(db);
   events.subscribe(CATALOG_CHANGED_CHANNEL, tracker.expireSnapshot);
+  const findItemsInBatch = createBatchQueue(
+    MAX_ORDERS_PER_ITEM_QUERY,
+    (itemIdLists: (readonly string[])[]) =>
+      findItemsWithRestaurantVersion(db, itemIdLists.flat()),
+  );
 
   /** For a row known to exist: repeats `findValue` on a new snapshot when the row is newer than the current one. */
   async function getWithRefresh<Value>(
@@ -182,10 +189,13 @@ export function createCatalog(db: Database, events: EventBus): Catalog {
     },
 
     async getCurrentItems(restaurantId, itemIds) {
-      const [cached, rows] = await Promise.all([
+      const [cached, batchRows] = await Promise.all([
         getVersionedRestaurant(restaurantId),
-        findItemsWithRestaurantVersion(db, restaurantId, itemIds),
+        findItemsInBatch(itemIds),
       ]);
+      const rows = batchRows.filter(
+        ({ item }) => item.restaurantId === cached.restaurant.id,
+      );
       const isCacheCurrent = rows[0]?.restaurantVersion === cached.version;
       return {
         restaurant: isCacheCurrent

@@ -88,16 +88,14 @@ export async function getMenuItem(
   return mapItemRow(row);
 }
 
-/** Omits the ids that are not on this restaurant's menu. */
+/** Omits unknown ids. */
 export async function findItemsWithRestaurantVersion(
   db: Database,
-  restaurantId: string,
   itemIds: readonly string[],
 ): Promise<{ item: MenuItem; restaurantVersion: string }[]> {
   const query = selectMenuItems(db)
     .innerJoin('restaurants', 'restaurants.id', 'menuItems.restaurantId')
     .select('restaurants.version')
-    .where('restaurants.id', '=', restaurantId)
     .where(eb => eb('menuItems.id', '=', eb.fn.any(eb.val(itemIds))));
   const rows = await executePrepared(db, query);
   return rows.map(({ version, ...row }) => ({

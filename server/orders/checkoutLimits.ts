@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { MINUTE_MS } from '../../core/time';
+import { createBatchQueue } from '../batchQueue';
+import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { executePrepared } from '../database/preparedStatements';
 import { HttpError } from '../http/httpError';
@@ -7,6 +9,12 @@ import { HttpError } from '../http/httpError';
 const MAX_UNCONFIRMED_ORDERS = 100;
 const MAX_RECENT_DECLINES = 10;
 const DECLINE_WINDOW_MINUTES = 15;
+const MAX_BATCH_SIZE = 100;
+
+interface HistoryQuery {
+  userId: string;
+  idempotencyKey: string;
+}
 
 interface CheckoutHistory {
   isKeyUsed: boolean;
@@ -14,31 +22,55 @@ interface CheckoutHistory {
   declineCount: number;
 }
 
-/** One round trip for everything that a checkout needs to know about the user's earlier ones. */
-export async function readCheckoutHistory(
+/** Returns one row for each of `queries`. */
+function listCheckoutHistories(
   db: Database,
-  userId: string,
-  idempotencyKey: string,
+  queries: HistoryQuery[],
   now: number,
-): Promise<CheckoutHistory> {
+): Promise<(HistoryQuery & CheckoutHistory)[]> {
   const windowStart = new Date(now - DECLINE_WINDOW_MINUTES * MINUTE_MS);
-  const userOrders = sql`FROM orders WHERE user_id = ${userId}`;
-  const [history] = await executePrepared(
+  return executePrepared(
     db,
-    sql<CheckoutHistory>`
-      SELECT EXISTS (
-        SELECT ${userOrders} AND idempotency_key = ${idempotencyKey}
+    sql<HistoryQuery & CheckoutHistory>`
+      SELECT "userId", "idempotencyKey", (
+        SELECT count(*) > 0 FROM orders WHERE user_id = "userId" AND idempotency_key = "idempotencyKey"
       ) AS is_key_used, (
-        SELECT count(*)::int ${userOrders} AND status IN ('pending', 'placed')
+        SELECT count(*)::int FROM orders WHERE user_id = "userId" AND status IN ('pending', 'placed')
       ) AS unconfirmed_count, (
-        SELECT count(*)::int ${userOrders} AND status = 'failed'
+        SELECT count(*)::int FROM orders WHERE user_id = "userId" AND status = 'failed'
           AND created_at > ${windowStart} AND failure_code = 'payment_declined'
-      ) AS decline_count`,
+      ) AS decline_count
+      FROM json_to_recordset(${JSON.stringify(
+        queries,
+      )}) AS queries ("userId" uuid, "idempotencyKey" text)`,
   );
-  if (!history) {
-    throw new Error(`The checkout history of user ${userId} returned no row`);
-  }
-  return history;
+}
+
+/** Reads everything that a checkout needs to know about the user's earlier ones. */
+export type CheckoutHistoryReader = (
+  query: HistoryQuery,
+) => Promise<CheckoutHistory>;
+
+/** Concurrent checkouts share one round trip. */
+export function createCheckoutHistoryReader(
+  db: Database,
+  clock: Clock,
+): CheckoutHistoryReader {
+  const enqueueQuery = createBatchQueue(
+    MAX_BATCH_SIZE,
+    (queries: HistoryQuery[]) =>
+      listCheckoutHistories(db, queries, clock.now()),
+  );
+  return async ({ userId, idempotencyKey }) => {
+    const rows = await enqueueQuery({ userId, idempotencyKey });
+    const history = rows.find(
+      row => row.userId === userId && row.idempotencyKey === idempotencyKey,
+    );
+    if (!history) {
+      throw new Error(`The checkout history of user ${userId} returned no row`);
+    }
+    return history;
+  };
 }
 
 /** Bounds the holds that one account can open, and the cards that it can try. */

@@ -7,7 +7,7 @@ import { HttpError } from '../http/httpError';
 import { resolvePaymentSource } from '../paymentMethods/resolvePaymentSource';
 import type { PaymentSource } from '../payments/processor';
 import { settleOrder, settleOrderAndWait } from '../payments/settleOrder';
-import { enforceCheckoutLimits, readCheckoutHistory } from './checkoutLimits';
+import { enforceCheckoutLimits } from './checkoutLimits';
 import { findCheckoutRecord, mapRecordToOutcome } from './checkoutOutcome';
 import { type Checkout, insertOrder } from './insertOrder';
 import type { OrderRecord } from './orderRecords';
@@ -86,12 +86,10 @@ async function runCheckout(
   checkout: Checkout,
   request: OrderRequest,
 ): Promise<OrderRecord> {
-  const history = await readCheckoutHistory(
-    context.db,
-    checkout.user.id,
-    checkout.idempotencyKey,
-    context.clock.now(),
-  );
+  const history = await context.readCheckoutHistory({
+    userId: checkout.user.id,
+    idempotencyKey: checkout.idempotencyKey,
+  });
   const replayed =
     history.isKeyUsed && (await replayCheckout(context, checkout));
   if (replayed) {
