@@ -17,6 +17,7 @@ export function useMenuScroll(
 ) {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const isJumping = useRef(false);
+  const previousOffset = useRef(0);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   /** -1 while the list's header is visible. */
   const [categoryIndex, setCategoryIndex] = useState(-1);
@@ -34,17 +35,18 @@ export function useMenuScroll(
   }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
-    scrollOffset.setValue(contentOffset.y);
+    const offset = event.nativeEvent.contentOffset.y;
+    const isScrollingUp = offset < previousOffset.current;
+    previousOffset.current = offset;
+    scrollOffset.setValue(offset);
     if (!listRef.current || isJumping.current) {
       return;
     }
-    const index = findCategoryIndex(listRef.current, contentOffset.y);
-    const isAtEnd =
-      contentOffset.y + layoutMeasurement.height + OFFSET_TOLERANCE >=
-      contentSize.height;
-    // The last categories cannot reach the top, so one that the user selected stays selected.
-    setCategoryIndex(current => (isAtEnd ? Math.max(current, index) : index));
+    const index = findCategoryIndex(listRef.current, offset);
+    // The last categories cannot reach the top, so a selected one stays selected until the user scrolls up.
+    setCategoryIndex(current =>
+      isScrollingUp ? index : Math.max(current, index),
+    );
   }
 
   async function scrollToCategory(category: MenuCategory) {
