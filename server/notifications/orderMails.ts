@@ -12,7 +12,7 @@ import {
   getReceiptFileName,
   listAmountRows,
 } from '../receipts/receiptContent';
-import { renderReceiptPdf } from '../receipts/renderReceiptPdf';
+import { renderReceiptPdfInBackground } from '../receipts/renderReceiptPdf';
 import type { OrderMailKind } from './orderMailJob';
 
 interface MailContent extends Pick<MailMessage, 'subject' | 'attachments'> {
@@ -52,7 +52,7 @@ async function composeReceiptMail(order: Order): Promise<MailContent> {
     attachments: [
       {
         filename: getReceiptFileName(order),
-        content: await renderReceiptPdf(order),
+        content: await renderReceiptPdfInBackground(order),
       },
     ],
   };

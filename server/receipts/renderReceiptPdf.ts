@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Order, OrderLine } from '../../core/api/orders';
 import { LOGO_CORNER_RADIUS, LOGO_PATH, LOGO_SIZE } from '../../core/logo';
 import { formatCents } from '../../core/money';
@@ -28,6 +28,8 @@ const ITEM_COLUMN = { left: 32, width: 300 };
 // Heights that keep an item with its note, and the totals with the payment, on one page.
 const ITEM_HEIGHT = 72;
 const SUMMARY_HEIGHT = 230;
+// Long enough for a request to make several database round trips.
+const BACKGROUND_PAUSE_MS = 5;
 
 function drawHeader(pdf: Pdf, order: Order): void {
   pdf
@@ -170,29 +172,37 @@ function drawPayment(pdf: Pdf, order: Order): void {
   drawRow(pdf, [{ text: footer, style: 'caption' }]);
 }
 
-async function drawItems(pdf: Pdf, order: Order): Promise<void> {
+function drawTableHeader(pdf: Pdf): void {
   drawTableRow(pdf, 'strong', ['Qty', 'Item', 'Each', 'Amount']);
   drawDivider(pdf, 7);
-  for (const line of order.lines) {
-    await yieldToEventLoop();
-    drawItem(pdf, line);
-  }
+}
+
+function drawOrderNote(pdf: Pdf, order: Order): void {
   if (order.note) {
     drawRow(pdf, [{ text: `Order note: ${order.note}`, style: 'caption' }], 8);
   }
 }
 
-async function drawReceipt(order: Order): Promise<Buffer> {
+/** Waits `pauseMs` before each section, which frees the event loop. */
+export async function renderReceiptPdf(
+  order: Order,
+  pauseMs = 0,
+): Promise<Buffer> {
   const pdf = createPdf(`Preboard receipt ${order.pickupCode}`);
-  for (const drawSection of [
+  const sections = [
     drawHeader,
     drawOrderDetails,
-    drawItems,
+    drawTableHeader,
+    ...order.lines.map(line => () => drawItem(pdf, line)),
+    drawOrderNote,
     drawTotals,
     drawPayment,
-  ]) {
-    await drawSection(pdf, order);
-    await yieldToEventLoop();
+  ];
+  for (const drawSection of sections) {
+    if (pauseMs > 0) {
+      await sleep(pauseMs);
+    }
+    drawSection(pdf, order);
   }
   pdf.end();
   return buffer(pdf);
@@ -200,9 +210,11 @@ async function drawReceipt(order: Order): Promise<Buffer> {
 
 let previousRender: Promise<unknown> = Promise.resolve();
 
-/** Receipts are CPU-bound, so they render one at a time and yield to other requests between sections. */
-export function renderReceiptPdf(order: Order): Promise<Buffer> {
-  const render = previousRender.then(() => drawReceipt(order));
+/** For jobs. Rendering is CPU-bound, so it runs one receipt at a time and pauses for requests. */
+export function renderReceiptPdfInBackground(order: Order): Promise<Buffer> {
+  const render = previousRender.then(() =>
+    renderReceiptPdf(order, BACKGROUND_PAUSE_MS),
+  );
   previousRender = Promise.allSettled([render]);
   return render;
 }
