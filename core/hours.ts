@@ -32,12 +32,16 @@ function listIntervalsOfDay(
   schedule: Schedule,
   wallMidnight: number,
 ): OpenInterval[] {
-  const date = new Date(wallMidnight);
-  if (schedule.closedDates.includes(date.toISOString().slice(0, 10))) {
+  if (
+    schedule.closedDates.some(
+      closedDate => Date.parse(closedDate) === wallMidnight,
+    )
+  ) {
     return [];
   }
+  const weekday = new Date(wallMidnight).getUTCDay();
   return schedule.hours
-    .filter(period => period.day === date.getUTCDay())
+    .filter(period => period.day === weekday)
     .map(period => {
       const openMs = parseTimeOfDay(period.open);
       const closeMs = parseTimeOfDay(period.close);

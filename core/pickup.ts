@@ -1,10 +1,5 @@
 import type { Restaurant } from './api/restaurants';
-import {
-  findCurrentInterval,
-  getOpenState,
-  listOpenIntervals,
-  type Schedule,
-} from './hours';
+import { findCurrentInterval, listOpenIntervals, type Schedule } from './hours';
 import { createFailure, createSuccess, type Result } from './result';
 import { DAY_MS, MINUTE_MS } from './time';
 
@@ -105,7 +100,13 @@ export function calculateAcceptDeadline(
   schedule: Schedule,
   now: number,
 ): number {
-  const state = getOpenState(schedule, now);
-  const startsAt = state.isOpen ? now : state.opensAt ?? now;
-  return startsAt + ACCEPT_TIMEOUT_MS;
+  if (findCurrentInterval(schedule, now)) {
+    return now + ACCEPT_TIMEOUT_MS;
+  }
+  const [nextInterval] = listOpenIntervals(
+    schedule,
+    now,
+    now + MAX_DAYS_AHEAD * DAY_MS,
+  );
+  return (nextInterval?.opensAt ?? now) + ACCEPT_TIMEOUT_MS;
 }
