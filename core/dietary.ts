@@ -17,7 +17,7 @@ export const DIETARY_TAG_LABELS: Record<DietaryTag, string> = {
   kosher: 'Kosher',
 };
 
-/** The nine major allergens of US food labelling law. */
+/** The nine major allergens of US food labeling law. */
 export const ALLERGENS = [
   'milk',
   'eggs',

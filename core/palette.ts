@@ -1,4 +1,4 @@
-/** The colours of the app, the console, the payment page and receipts. LOOK.md says where each is used. */
+/** The colors of the app, the console, the payment page and receipts. LOOK.md says where each is used. */
 export const palette = {
   brand: '#E65C00',
   brandFill: '#C95000',

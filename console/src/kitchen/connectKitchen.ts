@@ -44,7 +44,7 @@ export function connectKitchen(
   const { signal } = abortController;
   let syncTimer: number | undefined;
 
-  async function synchronize() {
+  async function synchronizeBoard() {
     const hasSyncFailed = await synchronizeOrders(store, restaurantId).then(
       () => false,
       () => true,
@@ -58,7 +58,7 @@ export function connectKitchen(
     }));
     window.clearTimeout(syncTimer);
     syncTimer = window.setTimeout(
-      synchronize,
+      synchronizeBoard,
       hasSyncFailed ? SYNC_RETRY_DELAY_MS : SYNC_INTERVAL_MS,
     );
   }
@@ -69,7 +69,7 @@ export function connectKitchen(
     }
     if (message.type === 'subscribed') {
       store.setState({ isSocketDown: false });
-      void synchronize();
+      void synchronizeBoard();
     }
     if (message.type === 'subscribed' || message.type === 'restaurant') {
       void queryClient.invalidateQueries({
@@ -99,8 +99,8 @@ export function connectKitchen(
 
   window.addEventListener('online', handleNetworkChange, { signal });
   window.addEventListener('offline', handleNetworkChange, { signal });
-  document.addEventListener('visibilitychange', synchronize, { signal });
-  void synchronize();
+  document.addEventListener('visibilitychange', synchronizeBoard, { signal });
+  void synchronizeBoard();
 
   return () => {
     abortController.abort();

@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 const VITE_CONFIGS = {
@@ -11,10 +10,8 @@ const VITE_CONFIGS = {
   pay: 'vite.payment.config.mts',
   releaseApp: 'vite.app.config.mts',
 };
-const LOCK_RETRY_DELAY_MS = 3_000;
-const LOCK_TIMEOUT_MS = 180_000;
 
-function runViteBuild(name: string, clientsDirectory: string) {
+function buildClient(name: string, clientsDirectory: string) {
   if (!VITE_CONFIGS[name]) {
     throw new Error(`E2E_CLIENTS names an unknown client "${name}"`);
   }
@@ -29,22 +26,6 @@ function runViteBuild(name: string, clientsDirectory: string) {
     ],
     { cwd: path.join(__dirname, '../../..') },
   );
-}
-
-/** Vite allows one build of a config at a time, so this waits for a concurrent test run's build. */
-async function buildClient(name: string, clientsDirectory: string) {
-  const deadline = Date.now() + LOCK_TIMEOUT_MS;
-  while (true) {
-    try {
-      return await runViteBuild(name, clientsDirectory);
-    } catch (error) {
-      const isLocked = String(error).includes('Found another Vite build');
-      if (!isLocked || Date.now() > deadline) {
-        throw error;
-      }
-      await sleep(LOCK_RETRY_DELAY_MS);
-    }
-  }
 }
 
 /** Global setup: builds the clients listed in E2E_CLIENTS, or all of them, and returns the teardown. */
