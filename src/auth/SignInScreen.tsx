@@ -31,7 +31,9 @@ export default function SignInScreen({
     if (step !== 'done') {
       return;
     }
-    if (nextRoute) {
+    if (nextRoute === 'Home') {
+      navigation.popTo('Tabs', { screen: 'Eat' });
+    } else if (nextRoute === 'Checkout') {
       navigation.replace(nextRoute);
     } else if (navigation.canGoBack()) {
       navigation.goBack();

@@ -9,11 +9,17 @@ interface SignInGuardProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Omit it to return to this screen after signing in. */
+  next?: 'Home';
   children: ReactNode;
 }
 
 /** Renders its children for a signed-in user, and a prompt to sign in for a guest. */
-export default function SignInGuard({ children, ...prompt }: SignInGuardProps) {
+export default function SignInGuard({
+  children,
+  next,
+  ...prompt
+}: SignInGuardProps) {
   const navigation = useNavigation();
   const { isSignedIn } = useSession();
   if (isSignedIn) {
@@ -25,7 +31,7 @@ export default function SignInGuard({ children, ...prompt }: SignInGuardProps) {
         {...prompt}
         action={{
           label: 'Sign in',
-          onPress: () => navigation.navigate('SignIn'),
+          onPress: () => navigation.navigate('SignIn', { next }),
         }}
       />
     </ScrollContent>

@@ -21,8 +21,8 @@ export type RootStackParamList = {
   /** With `orderId` the picker reschedules that order; without it, it sets the cart's pickup. */
   PickupTime: { restaurantId: string; orderId?: string };
   Checkout: undefined;
-  /** On success it is replaced by `next`, or returns to the screen below it. */
-  SignIn: { next?: 'Checkout' } | undefined;
+  /** On success it leads to `next`, or returns to the screen below it. */
+  SignIn: { next?: 'Checkout' | 'Home' } | undefined;
   OrderTracking: { orderId: string };
   Receipt: { orderId: string };
   ReceiptPdf: { orderId: string };

@@ -57,17 +57,27 @@ test('Back from the code step keeps the e-mail address', async () => {
   );
 });
 
+test('signing in from Account leads to Home', async () => {
+  await renderApp({ path: 'account' });
+  await pressButton('Sign in');
+  await signInWithCode();
+
+  await pressButton('Not now');
+
+  await waitFor(() => expect(getCurrentRouteName()).toBe('Eat'));
+});
+
 test('a declined passkey offer is not repeated', async () => {
-  const { controls } = await renderApp({ path: 'account' });
+  const { controls } = await renderApp({ path: 'orders' });
   await pressButton('Sign in');
   await signInWithCode();
   await pressButton('Not now');
-  await screen.findByText('Default airport');
+  await waitFor(() => expect(getCurrentRouteName()).toBe('Orders'));
 
   await act(async () => controls.expireSession());
   await signInWithCode();
 
-  expect(await screen.findByText('Default airport')).toBeOnTheScreen();
+  await waitFor(() => expect(getCurrentRouteName()).toBe('Orders'));
 });
 
 test('a passkey sign-in continues to Checkout', async () => {

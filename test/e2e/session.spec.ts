@@ -48,11 +48,14 @@ test('a passkey created after a code sign-in signs the user in again', async ({
   await clickButton(page, 'Sign in');
   await submitSignInForm(page, server, TRAVELER_EMAIL);
   await clickButton(page, 'Create a passkey');
+  await expect(getVisibleText(page, 'Open now')).toBeVisible();
   await signOut(page);
 
   await clickButton(page, 'Sign in');
   await clickButton(page, 'Sign in with a passkey');
 
+  await expect(getVisibleText(page, 'Open now')).toBeVisible();
+  await openTab(page, 'Account');
   await expect(getVisibleText(page, TRAVELER_EMAIL)).toBeVisible();
 });
 

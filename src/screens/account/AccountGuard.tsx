@@ -20,6 +20,7 @@ export default function AccountGuard({
   });
   return (
     <SignInGuard
+      next="Home"
       icon="person-outline"
       title="Your Preboard account"
       message="Sign in to save payment methods, keep favorites and hear when your food is ready."
