@@ -57,6 +57,14 @@ export function formatDateTime(instant: Instant, timezone: string): string {
   return moment.tz(instant, timezone).format('ddd, MMM D, YYYY, h:mm A z');
 }
 
+/** Such as "Fri, Jan 8". */
+export function formatWeekdayAndDate(
+  instant: Instant,
+  timezone: string,
+): string {
+  return moment.tz(instant, timezone).format('ddd, MMM D');
+}
+
 /** "Today", "Tomorrow" or "Fri, Jan 8", by the airport's calendar. */
 export function formatRelativeDay(
   instant: Instant,
@@ -70,7 +78,7 @@ export function formatRelativeDay(
   }
   return day.isSame(today.add(1, 'day'), 'day')
     ? 'Tomorrow'
-    : day.format('ddd, MMM D');
+    : formatWeekdayAndDate(instant, timezone);
 }
 
 /** Such as "Fri, Jan 8, 11:30 PM EST". It names the weekday, as a traveler's "today" may not be the airport's. */

@@ -1,10 +1,9 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import moment from 'moment-timezone';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { palette } from '../../core/palette';
-import { formatClockTime } from '../../core/time';
+import { formatClockTime, formatWeekdayAndDate } from '../../core/time';
 import AppText from '../../src/components/AppText';
 import type { DateTimeFieldProps } from '../../src/services/dateTimeField';
 
@@ -27,7 +26,7 @@ export default function DateTimeField({
   };
   const formattedValue =
     mode === 'date'
-      ? moment.tz(value, timezone).format('ddd, MMM D')
+      ? formatWeekdayAndDate(value, timezone)
       : formatClockTime(value, timezone);
 
   return (

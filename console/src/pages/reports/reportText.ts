@@ -1,8 +1,9 @@
 import moment from 'moment-timezone';
+import { formatWeekdayAndDate } from '../../../../core/time';
 
 /** Formats "2027-01-11" as "Mon, Jan 11". */
 export function formatReportDay(isoDate: string): string {
-  return moment.utc(isoDate).format('ddd, MMM D');
+  return formatWeekdayAndDate(isoDate, 'UTC');
 }
 
 /** Formats "2027-01-11" as "Jan 11". */
