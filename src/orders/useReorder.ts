@@ -63,13 +63,12 @@ export function useReorder(destination: 'Cart' | 'Checkout') {
 
   async function loadCurrentMenu(restaurantId: string): Promise<Menu> {
     const menuQuery = createMenuQuery(api, restaurantId);
-    const cachedMenu = queryClient.getQueryData(menuQuery.queryKey);
-    if (cachedMenu && isOffline) {
-      return cachedMenu;
-    }
+    // Offline, a cached menu is used without a request.
+    const staleTime = isOffline ? 'static' : 0;
     try {
-      return await queryClient.query(menuQuery);
+      return await queryClient.query({ ...menuQuery, staleTime });
     } catch (error) {
+      const cachedMenu = queryClient.getQueryData(menuQuery.queryKey);
       if (cachedMenu && isOfflineError(error)) {
         return cachedMenu;
       }

@@ -1,56 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  experimental_createQueryPersister,
-  type PersistedQuery,
-} from '@tanstack/query-persist-client-core';
-import {
-  hashKey,
-  type InfiniteData,
-  type QueryClient,
-} from '@tanstack/react-query';
-import type { OrderPage } from '../../core/api/orders';
-import { DAY_MS } from '../../core/time';
-import {
-  createBoundedStorage,
-  listStorageKeys,
-} from '../storage/boundedStorage';
-import { decodeStoredValue, encodeStoredValue } from '../storage/storedValue';
+import type { QueryClient } from '@tanstack/react-query';
+import { listStorageKeys } from '../storage/boundedStorage';
 import { queryKeys } from './queryKeys';
-
-/** Increase it whenever a cached API shape changes; older entries are then discarded. */
-const CACHE_VERSION = '1';
-const KEY_PREFIX = 'preboard.cache.';
-const MAX_AGE_MS = 90 * DAY_MS;
-const MAX_HISTORY_PAGE_COUNT = 5;
-
-/** Keeps the newest pages of the order history, which would otherwise outgrow its scope. */
-function truncateHistory(query: PersistedQuery): PersistedQuery {
-  if (query.queryHash !== hashKey(queryKeys.pastOrders)) {
-    return query;
-  }
-  const { pages, pageParams } = query.state.data as InfiniteData<OrderPage>;
-  const data = {
-    pages: pages.slice(0, MAX_HISTORY_PAGE_COUNT),
-    pageParams: pageParams.slice(0, MAX_HISTORY_PAGE_COUNT),
-  };
-  return { ...query, state: { ...query.state, data } };
-}
-
-function createScopePersister(scope: string, maxLength: number) {
-  const prefix = KEY_PREFIX + scope;
-  return experimental_createQueryPersister({
-    prefix,
-    storage: createBoundedStorage(prefix, maxLength),
-    buster: CACHE_VERSION,
-    maxAge: MAX_AGE_MS,
-    serialize: query => encodeStoredValue(truncateHistory(query)),
-    deserialize: decodeStoredValue,
-  });
-}
+import { CACHE_KEY_PREFIX, createScopePersister } from './scopePersister';
 
 /** Removes every stored query. The cart and the session are stored elsewhere. */
 export async function deletePersistedQueries(): Promise<void> {
-  await AsyncStorage.multiRemove(await listStorageKeys(KEY_PREFIX));
+  await AsyncStorage.multiRemove(await listStorageKeys(CACHE_KEY_PREFIX));
 }
 
 export type PersistedCache = ReturnType<typeof createPersistedCache>;
@@ -59,20 +15,25 @@ export type PersistedCache = ReturnType<typeof createPersistedCache>;
 export function createPersistedCache(queryClient: QueryClient) {
   // Each scope has its own limit, so browsing menus never evicts a pickup code.
   const userPersister = createScopePersister('user', 500_000);
+  const catalogPersister = createScopePersister('catalog', 400_000);
+  const menuPersister = createScopePersister('menu', 1_000_000);
+  const planPersister = createScopePersister('plan', 1_500_000);
   const persistersByScope = new Map<unknown, typeof userPersister>([
     ['user', userPersister],
-    ['catalog', createScopePersister('catalog', 400_000)],
-    ['menu', createScopePersister('menu', 1_000_000)],
-    ['plan', createScopePersister('plan', 1_500_000)],
+    ['catalog', catalogPersister],
+    ['menu', menuPersister],
+    ['plan', planPersister],
   ]);
 
   return {
     async restoreQueries(): Promise<void> {
-      await Promise.allSettled(
-        [...persistersByScope.values()].map(persister =>
-          persister.restoreQueries(queryClient),
-        ),
-      );
+      await Promise.allSettled([
+        userPersister.restoreQueries(queryClient),
+        catalogPersister.restoreQueries(queryClient),
+        // Decoding these at launch would take longer with every stored entry.
+        menuPersister.restoreQueriesLazily(queryClient),
+        planPersister.restoreQueriesLazily(queryClient),
+      ]);
     },
 
     /** Saves each query as its data changes. Returns the unsubscribe function. */
