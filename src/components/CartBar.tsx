@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../core/money';
 import { calculateSubtotalCents } from '../../core/pricing';
@@ -9,7 +10,7 @@ import AppText from './AppText';
 import RestaurantBar from './RestaurantBar';
 
 /** Renders nothing while the cart is empty. */
-export default function CartBar() {
+function CartBar() {
   const navigation = useNavigation();
   const restaurant = useCartStore(state => state.restaurant);
   const lines = useCartStore(state => state.lines);
@@ -34,6 +35,8 @@ export default function CartBar() {
     </RestaurantBar>
   );
 }
+
+export default memo(CartBar);
 
 const styles = StyleSheet.create({
   action: {

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetFocus } from '../hooks/useSheetFocus';
-import { useSheetStore } from '../store/sheetStore';
+import { requestSheetClose, useSheetStore } from '../store/sheetStore';
 
 /**
  * Renders sheets above `children`, which an open sheet hides from screen readers.
@@ -9,7 +9,7 @@ import { useSheetStore } from '../store/sheetStore';
  */
 export default function SheetHost({ children }: { children: ReactNode }) {
   const sheets = Object.entries(useSheetStore());
-  const isCovered = sheets.some(([, sheet]) => sheet.isOpen);
+  const isCovered = sheets.some(([, sheet]) => sheet.status === 'open');
   // Changing `inert` recalculates every descendant's style, so it waits until the tap has painted.
   const isInert = useDeferredValue(isCovered);
   const { sheetRef, recordOpener } = useSheetFocus(isInert);
@@ -24,21 +24,26 @@ export default function SheetHost({ children }: { children: ReactNode }) {
       >
         {children}
       </View>
-      {sheets.map(([id, sheet]) => (
+      {sheets.map(([id, { element, status }]) => (
         <View
           key={id}
-          ref={sheet.isOpen ? sheetRef : undefined}
+          ref={status === 'open' ? sheetRef : undefined}
           tabIndex={-1}
           onKeyDownCapture={event => {
-            if (sheet.isOpen && event.nativeEvent.key === 'Escape') {
-              sheet.onClose();
+            if (event.nativeEvent.key === 'Escape') {
+              requestSheetClose(id);
             }
           }}
-          aria-hidden={!sheet.isOpen}
+          aria-hidden={status !== 'open'}
+          inert={status === 'preloaded'}
           collapsable={false}
-          style={[StyleSheet.absoluteFill, styles.sheet]}
+          style={[
+            StyleSheet.absoluteFill,
+            styles.sheet,
+            status === 'preloaded' && styles.preloaded,
+          ]}
         >
-          {sheet.element}
+          {element}
         </View>
       ))}
     </>
@@ -48,4 +53,5 @@ export default function SheetHost({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   sheet: { outlineStyle: 'solid', outlineWidth: 0 },
+  preloaded: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,112 +1,51 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
   useEffect,
   useId,
   useLayoutEffect,
-  useRef,
+  useState,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
 import {
-  markSheetClosed,
-  removeSheet,
+  findPreloadedSheetId,
+  markSheetClosing,
   setSheet,
-  useSheetStore,
 } from '../store/sheetStore';
-import { ANIMATION_DURATION_MS, spacing } from '../theme';
-
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+import AnimatedSheet from './AnimatedSheet';
 
 interface SheetModalProps {
+  /** A tall sheet nearly fills the screen, so it slides in without first measuring its content. */
+  isTall?: boolean;
   /** Must unmount this component. */
   onClose(): void;
   children: ReactNode;
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    />
-  );
-}
-
-function AnimatedSheet({
-  id,
-  onClose,
-  children,
-}: SheetModalProps & { id: string }) {
-  const sheetRef = useRef<BottomSheet>(null);
-  const safeArea = useSafeAreaInsets();
-  const isOpen = useSheetStore(sheets => sheets[id]?.isOpen);
-
-  useEffect(() => {
-    if (isOpen) {
-      return;
-    }
-    sheetRef.current?.forceClose();
-    // BottomSheet does not call `onClose` if it is closed before its first layout.
-    const timer = setTimeout(() => removeSheet(id), ANIMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [id, isOpen]);
-
-  return (
-    <GestureHandlerRootView style={styles.root}>
-      <BottomSheet
-        ref={sheetRef}
-        enablePanDownToClose
-        topInset={safeArea.top + spacing.xxl}
-        animationConfigs={ANIMATION_CONFIG}
-        keyboardBlurBehavior="restore"
-        backdropComponent={Backdrop}
-        backgroundComponent={null}
-        handleComponent={null}
-        // By default the library merges the content into one accessibility element.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        onClose={isOpen ? onClose : undefined}
-      >
-        {children}
-      </BottomSheet>
-    </GestureHandlerRootView>
-  );
 }
 
 /**
  * Slides in on mount and out on unmount. `children` render in SheetHost, one
  * commit late, so keep the state of a text input inside them.
  */
-export default function SheetModal(props: SheetModalProps) {
-  const { onClose } = props;
-  const id = useId();
+export default function SheetModal({
+  isTall = false,
+  onClose,
+  children,
+}: SheetModalProps) {
+  const newId = useId();
+  const [id] = useState(() => (isTall && findPreloadedSheetId()) || newId);
   const navigation = useNavigation();
 
   useLayoutEffect(() => {
-    setSheet(id, {
-      element: <AnimatedSheet {...props} id={id} />,
-      isOpen: true,
-      onClose: props.onClose,
-    });
-  }, [id, props]);
+    const element = <AnimatedSheet id={id} isTall={isTall} />;
+    setSheet(id, { element, content: children, status: 'open', onClose });
+  }, [id, isTall, children, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
     return () => {
       Keyboard.dismiss();
-      markSheetClosed(id);
+      markSheetClosing(id);
     };
   }, [id]);
 
@@ -119,7 +58,3 @@ export default function SheetModal(props: SheetModalProps) {
 
   return null;
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});

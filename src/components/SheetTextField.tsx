@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { memo } from 'react';
 import { Platform, TextInput } from 'react-native';
 import TextField, { type TextFieldProps } from './TextField';
 
@@ -6,6 +7,8 @@ import TextField, { type TextFieldProps } from './TextField';
 const InputComponent = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 /** A TextField for use inside Sheet, which then stays above the keyboard. */
-export default function SheetTextField(props: TextFieldProps) {
+function SheetTextField(props: TextFieldProps) {
   return <TextField {...props} InputComponent={InputComponent} />;
 }
+
+export default memo(SheetTextField);

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MenuItem } from '../../../core/api/menus';
 import { ALLERGEN_LABELS, DIETARY_TAG_LABELS } from '../../../core/dietary';
 import { formatCents } from '../../../core/money';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import QuantityStepper from '../../components/QuantityStepper';
 import { spacing } from '../../theme';
 
 function describeAllergens(allergens: MenuItem['allergens']): string {
@@ -22,11 +23,11 @@ function describeAllergens(allergens: MenuItem['allergens']): string {
 
 interface ItemFactsProps {
   item: MenuItem;
-  /** Shown beside the price. */
-  quantityControl: ReactNode;
+  quantity: number;
+  onQuantityChange(quantity: number): void;
 }
 
-export default function ItemFacts({ item, quantityControl }: ItemFactsProps) {
+function ItemFacts({ item, quantity, onQuantityChange }: ItemFactsProps) {
   return (
     <View style={styles.facts}>
       {item.dietaryTags.length > 0 && (
@@ -45,11 +46,19 @@ export default function ItemFacts({ item, quantityControl }: ItemFactsProps) {
         <AppText variant="title" style={styles.price}>
           {formatCents(item.priceCents)}
         </AppText>
-        {quantityControl}
+        {!item.soldOut && (
+          <QuantityStepper
+            itemName={item.name}
+            quantity={quantity}
+            onChange={onQuantityChange}
+          />
+        )}
       </View>
     </View>
   );
 }
+
+export default memo(ItemFacts);
 
 const styles = StyleSheet.create({
   facts: { gap: spacing.sm, marginTop: -spacing.xs },

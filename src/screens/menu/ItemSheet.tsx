@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { MenuItem } from '../../../core/api/menus';
+import type { MenuItem, ModifierGroup } from '../../../core/api/menus';
 import type { OrderLine } from '../../../core/api/orders';
 import { MAX_ITEM_NOTE_LENGTH } from '../../../core/limits';
 import { isSelectionCountValid } from '../../../core/modifiers';
@@ -9,14 +9,18 @@ import { buildOrderLine } from '../../../core/orderLines';
 import { calculateUnitCents } from '../../../core/pricing';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import QuantityStepper from '../../components/QuantityStepper';
 import RemoteImage from '../../components/RemoteImage';
 import SheetContent from '../../components/SheetContent';
 import SheetModal from '../../components/SheetModal';
 import SheetTextField from '../../components/SheetTextField';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import ItemFacts from './ItemFacts';
 import ModifierGroupField from './ModifierGroupField';
-import { countSelectedOptions, listAvailableOptions } from './optionSelection';
+import {
+  countSelectedOptions,
+  listAvailableOptions,
+  toggleOption,
+} from './optionSelection';
 
 interface ItemSheetProps {
   item: MenuItem;
@@ -33,6 +37,9 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
   const [note, setNote] = useState(editedLine?.note ?? '');
   // The form stays on screen while the sheet closes, where a second tap would add the item twice.
   const isSubmitted = useRef(false);
+  const isWindowShort = useIsWindowShort();
+  // The fields are off screen as the slide starts, so they render after its first frame.
+  const hasFields = useDeferredValue(true, false) && !item.soldOut;
 
   const groups = item.modifierGroups;
   const options = listAvailableOptions(selectedIds, groups);
@@ -44,6 +51,17 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
         !isSelectionCountValid(group, countSelectedOptions(group, optionIds)),
     )
     .map(group => group.name);
+
+  const handleToggle = useCallback(
+    (group: ModifierGroup, optionId: string) =>
+      setSelectedIds(ids => {
+        const availableIds = listAvailableOptions(ids, groups).map(
+          ({ id }) => id,
+        );
+        return toggleOption(availableIds, group, optionId);
+      }),
+    [groups],
+  );
 
   async function submitLine() {
     if (line.ok && !isSubmitted.current) {
@@ -81,7 +99,11 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
       title={item.name}
       cover={
         item.imageUrl !== null && (
-          <RemoteImage path={item.imageUrl} width={960} style={styles.cover} />
+          <RemoteImage
+            path={item.imageUrl}
+            width={960}
+            style={isWindowShort ? styles.shortCover : styles.cover}
+          />
         )
       }
       footer={footer}
@@ -89,24 +111,17 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
     >
       <ItemFacts
         item={item}
-        quantityControl={
-          !item.soldOut && (
-            <QuantityStepper
-              itemName={item.name}
-              quantity={quantity}
-              onChange={setQuantity}
-            />
-          )
-        }
+        quantity={quantity}
+        onQuantityChange={setQuantity}
       />
-      {!item.soldOut && (
+      {hasFields && (
         <>
           {groups.map(group => (
             <ModifierGroupField
               key={group.id}
               group={group}
               optionIds={optionIds}
-              onChange={setSelectedIds}
+              onToggle={handleToggle}
             />
           ))}
           <SheetTextField
@@ -126,12 +141,13 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
 /** Open while mounted. */
 export default function ItemSheet(props: ItemSheetProps) {
   return (
-    <SheetModal onClose={props.onClose}>
+    <SheetModal isTall onClose={props.onClose}>
       <ItemForm {...props} />
     </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2 },
+  cover: { height: 220 },
+  shortCover: { height: 100 },
 });

@@ -10,7 +10,7 @@ import { useIsOffline } from '../../connection/connectionState';
 import { FloatingBarInsetContext } from '../../context/FloatingBarInsetContext';
 import { useAddToCart } from '../../hooks/useAddToCart';
 import { colors, spacing } from '../../theme';
-import { ItemSheet, preloadSheets } from './lazySheets';
+import { ItemSheet, preloadSheets, SheetPreloader } from './lazySheets';
 import MenuList from './MenuList';
 
 interface MenuContentProps {
@@ -60,13 +60,15 @@ export default function MenuContent({ menu, initialItemId }: MenuContentProps) {
       >
         <CartBar />
       </View>
-      {openItem && (
+      {openItem ? (
         <ItemSheet
           key={openItem.id}
           item={openItem}
           onSubmit={addLine}
           onClose={closeSheet}
         />
+      ) : (
+        <SheetPreloader />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModifierGroup, ModifierOption } from '../../../core/api/menus';
 import {
@@ -19,7 +20,13 @@ interface ModifierGroupFieldProps {
   group: ModifierGroup;
   /** The selected options of every group of the item. */
   optionIds: string[];
-  onChange(optionIds: string[]): void;
+  onToggle(group: ModifierGroup, optionId: string): void;
+}
+
+interface OptionRowProps extends Omit<ModifierGroupFieldProps, 'optionIds'> {
+  option: ModifierOption;
+  isChecked: boolean;
+  isGroupFull: boolean;
 }
 
 function describeOptionPrice({ soldOut, priceCents }: ModifierOption) {
@@ -28,6 +35,19 @@ function describeOptionPrice({ soldOut, priceCents }: ModifierOption) {
   }
   return priceCents > 0 ? `+${formatCents(priceCents)}` : undefined;
 }
+
+const OptionRow = memo(
+  ({ group, option, isChecked, isGroupFull, onToggle }: OptionRowProps) => (
+    <ChoiceRow
+      role={isRadioGroup(group) ? 'radio' : 'checkbox'}
+      label={option.name}
+      detail={describeOptionPrice(option)}
+      checked={isChecked}
+      disabled={option.soldOut || (isGroupFull && !isChecked)}
+      onPress={() => onToggle(group, option.id)}
+    />
+  ),
+);
 
 function RequirementBadge({
   isRequired,
@@ -51,11 +71,10 @@ function RequirementBadge({
 export default function ModifierGroupField({
   group,
   optionIds,
-  onChange,
+  onToggle,
 }: ModifierGroupFieldProps) {
   const selectedCount = countSelectedOptions(group, optionIds);
   const isFull = group.max > 1 && selectedCount >= group.max;
-  const isRadio = isRadioGroup(group);
 
   return (
     <View style={styles.group}>
@@ -71,23 +90,20 @@ export default function ModifierGroupField({
           isValid={isSelectionCountValid(group, selectedCount)}
         />
       </View>
-      <View role={isRadio ? 'radiogroup' : 'group'} aria-label={group.name}>
-        {group.options.map(option => {
-          const isChecked = optionIds.includes(option.id);
-          return (
-            <ChoiceRow
-              key={option.id}
-              role={isRadio ? 'radio' : 'checkbox'}
-              label={option.name}
-              detail={describeOptionPrice(option)}
-              checked={isChecked}
-              disabled={option.soldOut || (isFull && !isChecked)}
-              onPress={() =>
-                onChange(toggleOption(optionIds, group, option.id))
-              }
-            />
-          );
-        })}
+      <View
+        role={isRadioGroup(group) ? 'radiogroup' : 'group'}
+        aria-label={group.name}
+      >
+        {group.options.map(option => (
+          <OptionRow
+            key={option.id}
+            group={group}
+            option={option}
+            isChecked={optionIds.includes(option.id)}
+            isGroupFull={isFull}
+            onToggle={onToggle}
+          />
+        ))}
       </View>
     </View>
   );

@@ -28,6 +28,10 @@ export const HoursSheet = createLazyComponent(
   () => import('./HoursSheet'),
   SheetFallback,
 );
+export const SheetPreloader = createLazyComponent(
+  () => import('../../components/SheetPreloader'),
+  () => null,
+);
 
 export function preloadSheets(): void {
   void ItemSheet.preload();
