@@ -2,30 +2,32 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActiveOrderBar from '../components/ActiveOrderBar';
-import AppText from '../components/AppText';
 import CartBar from '../components/CartBar';
-import Icon from '../components/Icon';
-import Touchable from '../components/Touchable';
 import { colors, spacing } from '../theme';
-import type { TabParamList } from '../types/navigation';
+import TabButton from './TabButton';
 
-const TAB_ICONS = {
-  Eat: 'restaurant',
-  Orders: 'receipt',
-  Offers: 'pricetags',
-  Account: 'person',
-} as const;
+interface FloatingBarsProps {
+  tabsHeight: number;
+  onHeightChange(height: number): void;
+}
+
+const FloatingBars = memo(
+  ({ tabsHeight, onHeightChange }: FloatingBarsProps) => (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        onHeightChange(layout.height > 0 ? layout.height + spacing.sm : 0)
+      }
+      style={[styles.floatingBars, { bottom: tabsHeight + spacing.sm }]}
+    >
+      <ActiveOrderBar />
+      <CartBar />
+    </View>
+  ),
+);
 
 interface TabBarProps extends BottomTabBarProps {
   onFloatingBarsLayout(height: number): void;
 }
-
-const FloatingBars = memo(() => (
-  <>
-    <ActiveOrderBar />
-    <CartBar />
-  </>
-));
 
 /** The tabs, with the active-order bar and the cart bar floating above them. */
 export default function TabBar({
@@ -37,54 +39,24 @@ export default function TabBar({
   const [tabsHeight, setTabsHeight] = useState(0);
   return (
     <>
-      <View
-        onLayout={event =>
-          onFloatingBarsLayout(event.nativeEvent.layout.height)
-        }
-        style={[styles.floatingBars, { bottom: tabsHeight }]}
-      >
-        <FloatingBars />
-      </View>
+      <FloatingBars
+        tabsHeight={tabsHeight}
+        onHeightChange={onFloatingBarsLayout}
+      />
       <View
         role="tablist"
         onLayout={event => setTabsHeight(event.nativeEvent.layout.height)}
         style={[styles.tabs, { paddingBottom: insets.bottom }]}
       >
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          const icon = TAB_ICONS[name as keyof TabParamList];
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => {
-                navigation.emit({
-                  type: 'tabPress',
-                  target: key,
-                  canPreventDefault: true,
-                });
-                navigation.navigate(name);
-              }}
-              style={styles.tab}
-            >
-              <Icon
-                name={isSelected ? icon : `${icon}-outline`}
-                size={24}
-                color={isSelected ? 'brand' : 'secondary'}
-              />
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'brandText' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            navigation={navigation}
+            routeKey={key}
+            name={name}
+            isSelected={index === state.index}
+          />
+        ))}
       </View>
     </>
   );
@@ -96,7 +68,6 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     left: spacing.gutter,
     gap: spacing.sm,
-    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
   tabs: {
@@ -104,14 +75,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
-  },
-  // The minimum keeps the tabs equally wide until large text needs more.
-  label: { minWidth: 56, textAlign: 'center' },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: spacing.sm,
   },
 });

@@ -9,15 +9,16 @@ import { describeBoarding, describeDeparturePoint } from './flightText';
 import { useDrawablePlan } from './useAirportPlan';
 import { useFlight } from './useFlight';
 
+/** Stores an uploaded plan while there is a signal, before the map is first opened. */
+function PlanPrefetcher({ airportId }: { airportId: string }) {
+  useDrawablePlan(useIsFocused() ? airportId : undefined);
+  return null;
+}
+
 export default function FlightCard({ airport }: { airport: Airport }) {
   const navigation = useNavigation();
   const flight = useFlight(airport.id);
   const now = useNow();
-  // Stores an uploaded plan while there is a signal, before the map is first opened.
-  const isFocused = useIsFocused();
-  useDrawablePlan(
-    isFocused && airport.planVersion !== null ? airport.id : undefined,
-  );
 
   return (
     <Card style={styles.card}>
@@ -33,6 +34,9 @@ export default function FlightCard({ airport }: { airport: Airport }) {
         }
         onPress={() => navigation.navigate('Flight')}
       />
+      {airport.planVersion !== null && (
+        <PlanPrefetcher airportId={airport.id} />
+      )}
     </Card>
   );
 }
