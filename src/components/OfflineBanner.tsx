@@ -6,7 +6,7 @@ import { colors, spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const MESSAGE = "You're offline. Showing saved information.";
+const MESSAGE = "You're offline";
 
 export default function OfflineBanner() {
   const isOffline = useIsOffline();
