@@ -1,4 +1,4 @@
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { Dimensions, StatusBar, StyleSheet, View } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -12,11 +12,17 @@ import AppNavigation from './src/navigation/AppNavigation';
 import type { Services } from './src/services/services';
 import { colors } from './src/theme';
 
+// Without metrics, SafeAreaProvider renders nothing until it has measured. A browser has none at first.
+const INITIAL_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export default function App({ services }: { services: Services }) {
   return (
     <View role="main" style={styles.root}>
       <ServicesContext value={services}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
           <StatusBar barStyle="dark-content" />
           <ErrorBoundary>
             <DataProvider>

@@ -41,6 +41,10 @@ body {
   overflow: hidden;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* A phone-width column in a wide window. */
 #root {
   display: flex;

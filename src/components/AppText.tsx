@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../theme';
+import { typography, type ColorName, type TextVariant } from '../theme';
+import { getTextColorStyle } from '../theme/colorStyles';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +21,7 @@ export default function AppText({
       style={[
         styles[variant],
         align && styles[align],
-        color && { color: colors[color] },
+        color && getTextColorStyle(color),
         style,
       ]}
     />

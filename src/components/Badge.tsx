@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../theme';
+import { radii, spacing, tones, type Tone } from '../theme';
+import { getBackgroundStyle } from '../theme/colorStyles';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 
@@ -18,7 +19,7 @@ export default function Badge({
 }: BadgeProps) {
   const { text, tint } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[tint] }, style]}>
+    <View style={[styles.badge, getBackgroundStyle(tint), style]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <AppText variant="captionStrong" color={text} style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TARGET_SIZE, radii } from '../theme';
+import { colors, MIN_TARGET_SIZE, radii, spacing } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable, { type TouchableProps } from './Touchable';
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   chip: {

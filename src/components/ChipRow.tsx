@@ -2,6 +2,9 @@ import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../theme';
 
+/** About as many as fit a phone's width. */
+export const VISIBLE_CHIP_COUNT = 3;
+
 interface ChipRowProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }

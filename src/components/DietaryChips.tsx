@@ -4,8 +4,10 @@ import {
   DIETARY_TAGS,
   type DietaryTag,
 } from '../../core/dietary';
+import { useDeferredTail } from '../hooks/useDeferredTail';
 import { toggleDietaryTag, useFilterStore } from '../store/filterStore';
 import Chip from './Chip';
+import { VISIBLE_CHIP_COUNT } from './ChipRow';
 
 /** The dietary filter, shared by Home, Search and Menu. Place it in a ChipRow. */
 function DietaryChips({
@@ -14,7 +16,7 @@ function DietaryChips({
   tags?: readonly DietaryTag[];
 }) {
   const selectedTags = useFilterStore(state => state.dietaryTags);
-  return tags.map(tag => (
+  return useDeferredTail(tags, VISIBLE_CHIP_COUNT).map(tag => (
     <Chip
       key={tag}
       label={DIETARY_TAG_LABELS[tag]}

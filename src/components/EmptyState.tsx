@@ -10,6 +10,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
+  /** Omits the icon and the padding, where the title would otherwise be off screen. */
+  isCompact?: boolean;
   action?: { label: string; loading?: boolean; onPress(): void };
 }
 
@@ -18,11 +20,12 @@ export default function EmptyState({
   title,
   message,
   tone,
+  isCompact = false,
   action,
 }: EmptyStateProps) {
   return (
-    <View style={styles.container}>
-      <IconTile round icon={icon} tone={tone} size={80} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && <IconTile round icon={icon} tone={tone} size={80} />}
       <AppText
         role="heading"
         aria-level={2}
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: 32,
   },
+  compact: { paddingVertical: 0 },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },

@@ -3,7 +3,8 @@ import type { Restaurant } from '../../core/api/restaurants';
 import { getOpenState } from '../../core/hours';
 import { describeOpenState } from '../../core/hoursText';
 import { useNow } from '../connection/serverClock';
-import { colors, radii } from '../theme';
+import { radii } from '../theme';
+import { getBackgroundStyle } from '../theme/colorStyles';
 import AppText from './AppText';
 
 interface OpenStatusProps {
@@ -23,7 +24,7 @@ export default function OpenStatus({
       : 'errorText';
   return (
     <View style={styles.row}>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <View style={[styles.dot, getBackgroundStyle(color)]} />
       <AppText variant={variant} color={color} style={styles.text}>
         {restaurant.acceptingOrders
           ? describeOpenState(openState, restaurant.timezone, now)

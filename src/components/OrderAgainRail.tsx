@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getLinesSignature, listRepeatableOrders } from '../../core/reorder';
+import { useDeferredTail } from '../hooks/useDeferredTail';
 import OrderAgainCard from '../orders/OrderAgainCard';
 import { useRestaurants } from '../queries/catalog';
 import { useActiveOrders, usePastOrders } from '../queries/orders';
@@ -8,6 +9,7 @@ import { spacing } from '../theme';
 import SectionTitle from './SectionTitle';
 
 const MAX_CARD_COUNT = 5;
+const VISIBLE_CARD_COUNT = 2;
 
 /** Recent distinct orders at this airport, each one tap from Checkout. */
 export default function OrderAgainRail({ airportId }: { airportId: string }) {
@@ -30,6 +32,7 @@ export default function OrderAgainRail({ airportId }: { airportId: string }) {
       })
       .slice(0, MAX_CARD_COUNT);
   }, [activeOrders, pastOrders, restaurants]);
+  const renderedSuggestions = useDeferredTail(suggestions, VISIBLE_CARD_COUNT);
   if (suggestions.length === 0) {
     return null;
   }
@@ -44,7 +47,7 @@ export default function OrderAgainRail({ airportId }: { airportId: string }) {
         scrollEnabled={!isSingleCard}
         contentContainerStyle={[styles.cards, isSingleCard && styles.fill]}
       >
-        {suggestions.map(suggestion => (
+        {renderedSuggestions.map(suggestion => (
           <OrderAgainCard
             key={suggestion.order.id}
             {...suggestion}

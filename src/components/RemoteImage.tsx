@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ImageWidth } from '../../core/limits';
 import { useServices } from '../context/ServicesContext';
@@ -14,16 +15,15 @@ interface RemoteImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A decorative picture over a placeholder, which shows when the picture is missing or not yet loaded. */
-export default function RemoteImage({
-  path,
-  width = 160,
-  style,
-}: RemoteImageProps) {
+/** A decorative picture on a tint, with an icon if the picture is missing or fails to load. */
+function RemoteImage({ path, width = 160, style }: RemoteImageProps) {
   const { api } = useServices();
+  const [failedPath, setFailedPath] = useState<string>();
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Icon name="restaurant-outline" size={24} color="brandBorder" />
+      {(path === null || path === failedPath) && (
+        <Icon name="restaurant-outline" size={24} color="brandBorder" />
+      )}
       {path !== null && (
         <Image
           source={api.buildImageUrl(path, width)}
@@ -31,12 +31,15 @@ export default function RemoteImage({
           accessibilityLabel=""
           contentFit="cover"
           cachePolicy="memory-disk"
+          onError={() => setFailedPath(path)}
           style={StyleSheet.absoluteFill}
         />
       )}
     </View>
   );
 }
+
+export default memo(RemoteImage);
 
 const styles = StyleSheet.create({
   frame: {

@@ -5,7 +5,7 @@ import type { Session } from '../../core/api/auth';
 /** `expired` is a guest whose token the server refused. */
 export type SessionStatus = 'guest' | 'signedIn' | 'expired';
 
-export interface SessionContextValue {
+interface SessionContextValue {
   status: SessionStatus;
   isSignedIn: boolean;
   /** Null for a guest, and until the account has loaded. */

@@ -3,7 +3,7 @@ import type { ApiErrorBody } from '../../core/api/common';
 import { createPersistedStore } from '../storage/persistedStore';
 
 /** A `POST /orders` that was sent and has no final outcome yet. */
-export interface CheckoutAttempt {
+interface CheckoutAttempt {
   idempotencyKey: string;
   /** Undefined if the account had not loaded. */
   userId: string | undefined;

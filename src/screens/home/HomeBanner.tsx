@@ -7,7 +7,8 @@ import Banner from '../../components/Banner';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { useNow } from '../../connection/serverClock';
-import { spacing } from '../../theme';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { MIN_TARGET_SIZE, spacing } from '../../theme';
 import SearchBar from './SearchBar';
 
 interface HomeBannerProps extends Pick<ViewProps, 'onLayout'> {
@@ -17,6 +18,7 @@ interface HomeBannerProps extends Pick<ViewProps, 'onLayout'> {
 export default function HomeBanner({ airport, onLayout }: HomeBannerProps) {
   const navigation = useNavigation();
   const now = useNow();
+  const isWindowShort = useIsWindowShort();
   return (
     <Banner onLayout={onLayout}>
       <View style={styles.location}>
@@ -31,6 +33,7 @@ export default function HomeBanner({ airport, onLayout }: HomeBannerProps) {
         <Touchable
           aria-label={`${airport.code}, ${airport.name}. Change airport`}
           onPress={() => navigation.navigate('AirportPicker')}
+          style={styles.airportButton}
         >
           <View style={styles.cityRow}>
             <AppText variant="display" color="onFill" style={styles.city}>
@@ -38,7 +41,7 @@ export default function HomeBanner({ airport, onLayout }: HomeBannerProps) {
             </AppText>
             <Icon name="chevron-down" color="onFill" />
           </View>
-          <AppText color="onFill">{airport.name}</AppText>
+          {!isWindowShort && <AppText color="onFill">{airport.name}</AppText>}
         </Touchable>
       </View>
       <SearchBar />
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  airportButton: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
   cityRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   city: { flexShrink: 1 },
 });

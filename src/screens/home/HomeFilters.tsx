@@ -3,6 +3,7 @@ import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
 import DietaryChips from '../../components/DietaryChips';
 import { updateFilters, useFilterStore } from '../../store/filterStore';
+import TerminalChips from './TerminalChips';
 
 interface HomeFiltersProps {
   terminals: string[];
@@ -16,19 +17,7 @@ export default function HomeFilters({
   const filters = useFilterStore();
   return (
     <View>
-      {terminals.length > 1 && (
-        <ChipRow role="radiogroup" aria-label="Terminal">
-          {[null, ...terminals].map(terminal => (
-            <Chip
-              key={terminal}
-              role="radio"
-              label={terminal ?? 'All terminals'}
-              selected={filters.terminal === terminal}
-              onPress={() => updateFilters({ terminal })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {terminals.length > 1 && <TerminalChips terminals={terminals} />}
       <ChipRow>
         {hasFlight && (
           <Chip

@@ -16,6 +16,7 @@ import SectionTitle from '../../components/SectionTitle';
 import SkeletonList from '../../components/SkeletonList';
 import StatusBarBackground from '../../components/StatusBarBackground';
 import { useFilteredRestaurants } from '../../hooks/useFilteredRestaurants';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { resetFilters, useFilterStore } from '../../store/filterStore';
@@ -33,6 +34,7 @@ function renderRestaurant({ item }: { item: Restaurant }) {
 function EmptyFeed({
   query,
 }: Pick<ReturnType<typeof useFilteredRestaurants>, 'query'>) {
+  const isWindowShort = useIsWindowShort();
   if (!query.data) {
     return (
       <QueryFallback
@@ -45,6 +47,7 @@ function EmptyFeed({
     return (
       <EmptyState
         icon="storefront-outline"
+        isCompact={isWindowShort}
         title="No restaurants here yet"
         message="Check back soon, or tap the airport name to choose another."
       />
@@ -53,6 +56,7 @@ function EmptyFeed({
   return (
     <EmptyState
       icon="search-outline"
+      isCompact={isWindowShort}
       title="No restaurants match"
       message="Try another terminal or fewer filters."
       action={{ label: 'Clear filters', onPress: resetFilters }}

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
 import AppText from '../../components/AppText';
-import ChipRow from '../../components/ChipRow';
+import ChipRow, { VISIBLE_CHIP_COUNT } from '../../components/ChipRow';
 import Touchable from '../../components/Touchable';
+import { useDeferredTail } from '../../hooks/useDeferredTail';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../theme';
 import type { MenuCategory } from './menuRows';
@@ -26,6 +27,7 @@ export default function CategoryBar({
   const isMotionReduced = useIsMotionReduced();
   const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
   const selectedOffset = tabOffsets[selectedIndex] ?? 0;
+  const renderedCategories = useDeferredTail(categories, VISIBLE_CHIP_COUNT);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
@@ -42,7 +44,7 @@ export default function CategoryBar({
       onLayout={onLayout}
       style={styles.bar}
     >
-      {categories.map((category, index) => {
+      {renderedCategories.map((category, index) => {
         const isSelected = index === selectedIndex;
         return (
           <Touchable

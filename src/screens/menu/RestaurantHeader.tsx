@@ -11,10 +11,12 @@ import RemoteImage from '../../components/RemoteImage';
 import RestaurantBadges from '../../components/RestaurantBadges';
 import Touchable from '../../components/Touchable';
 import { useNow } from '../../connection/serverClock';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
 import { HoursSheet } from './lazySheets';
 
 const COVER_HEIGHT = 200;
+const SHORT_COVER_HEIGHT = 120;
 
 interface RestaurantHeaderProps {
   restaurant: Restaurant;
@@ -44,12 +46,13 @@ function AvailabilityNotice({ restaurant }: { restaurant: Restaurant }) {
 
 function RestaurantHeader({ restaurant, topInset }: RestaurantHeaderProps) {
   const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
+  const coverHeight = useIsWindowShort() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
   return (
     <>
       <RemoteImage
         path={restaurant.imageUrl}
         width={960}
-        style={{ height: COVER_HEIGHT + topInset }}
+        style={{ height: coverHeight + topInset }}
       />
       <View style={styles.details}>
         <View style={styles.summary}>

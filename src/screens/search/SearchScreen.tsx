@@ -20,6 +20,8 @@ export default function SearchScreen() {
   const query = useDeferredValue(
     useThrottledValue(text.trim(), SEARCH_INTERVAL_MS),
   );
+  // The field and the keyboard open first.
+  const hasResults = useDeferredValue(true, false);
 
   if (!airport) {
     return (
@@ -46,11 +48,13 @@ export default function SearchScreen() {
         </ScreenHeader>
       }
     >
-      <SearchResults
-        airportId={airport.id}
-        query={query}
-        onSelectSuggestion={setText}
-      />
+      {hasResults && (
+        <SearchResults
+          airportId={airport.id}
+          query={query}
+          onSelectSuggestion={setText}
+        />
+      )}
     </Screen>
   );
 }
