@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl } from './support/interactions';
-import { getCurrentRouteName, renderApp } from './support/renderApp';
-import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
+import {
+  getCurrentRouteName,
+  relaunchApp,
+  renderApp,
+} from './support/renderApp';
+import { renderWithOrder } from './support/renderWithOrder';
 
 function renderProfile() {
   return renderApp({ path: 'account/profile', isSignedIn: true });
@@ -90,7 +94,7 @@ describe('sign-out', () => {
     await screen.findByLabelText(/^Track order/);
 
     services.secureStorage.readToken.mockResolvedValue(null);
-    relaunchApp(services);
+    await relaunchApp(services);
 
     await screen.findByText('Your Preboard account');
     expect(await readDeviceStorage()).not.toContain(order.id);

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { pressButton } from './support/interactions';
-import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
+import { relaunchApp } from './support/renderApp';
+import { renderWithOrder } from './support/renderWithOrder';
 
 function findOrderBar(status: string) {
   return screen.findByLabelText(new RegExp(`^Track order.*${status}`));
@@ -41,7 +42,7 @@ test('Ready notifies once, despite a repeated message and a restart', async () =
   const { services, publishOrderChange } = await renderAccountTab();
   await publishOrderChange({ status: 'ready' });
 
-  relaunchApp(services);
+  await relaunchApp(services);
   await findOrderBar('Ready');
   await publishOrderChange({ status: 'ready' });
 

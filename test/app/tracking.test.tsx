@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/ApiError';
 import { pressButton } from './support/interactions';
-import { relaunchApp, renderWithOrder } from './support/renderWithOrder';
+import { relaunchApp } from './support/renderApp';
+import { renderWithOrder } from './support/renderWithOrder';
 
 function findCurrentStep(label: string) {
   return screen.findByLabelText(new RegExp(`^${label}, current step`));
@@ -59,7 +60,7 @@ test('shows the last known status after an offline restart', async () => {
   await findCurrentStep('Preparing');
 
   controls.setFaults({ fail: true });
-  relaunchApp(services);
+  await relaunchApp(services);
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(await findCurrentStep('Preparing')).toBeOnTheScreen();

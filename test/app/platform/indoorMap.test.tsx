@@ -26,7 +26,6 @@ describe('the map view', () => {
   const onPinsPress = jest.fn();
 
   beforeEach(() => {
-    jest.useFakeTimers();
     const pin = {
       ...locateCounter(jfkPlan, restaurant),
       id: 'counter',
@@ -44,7 +43,6 @@ describe('the map view', () => {
       />,
     );
   });
-  afterEach(() => jest.useRealTimers());
 
   test("stretches the overlay from the plan's northeast to its southwest corner", () => {
     const { north, east, south, west } = jfkPlan.bounds;

@@ -61,7 +61,9 @@ test('an approval survives a network failure on return from the page', async () 
   jest
     .spyOn(api.payments, 'getPaymentApproval')
     .mockRejectedValueOnce(createOfflineError());
-  expect((await requestApproval()).state).toBe('approved');
+  const approval = requestApproval();
+  await jest.runAllTimersAsync();
+  expect((await approval).state).toBe('approved');
 });
 
 if (isIos) {

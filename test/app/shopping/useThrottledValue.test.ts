@@ -1,8 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useThrottledValue } from '../../../src/screens/search/useThrottledValue';
 
-jest.useFakeTimers();
-
 test('a burst of changes yields only its last value, after the interval', () => {
   const { result, rerender } = renderHook(
     value => useThrottledValue(value, 300),

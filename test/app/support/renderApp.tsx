@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure, render, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../../App';
 import { createFakeApi } from '../../../dev/app/fakeApi';
@@ -12,7 +17,6 @@ import { resetStores } from './zustandMock';
 import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction(notify => act(notify));
 
 type TestContext = ReturnType<typeof createFakeApi> & {
   services: ReturnType<typeof createTestServices>;
@@ -26,6 +30,17 @@ interface RenderOptions {
   isSignedIn?: boolean;
   /** Runs before the first render, to change the data, the mocks or the stores. */
   prepare?(context: TestContext): unknown;
+}
+
+async function launchApp(services: TestContext['services']) {
+  await renderAsync(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Starts the app again on the same device storage. */
+export async function relaunchApp(services: TestContext['services']) {
+  await screen.unmountAsync();
+  await launchApp(services);
 }
 
 /** Launches the whole app on the fake API, with empty device storage. */
@@ -52,8 +67,7 @@ export async function renderApp({
   const context = { api, controls, services };
   await prepare?.(context);
 
-  render(<App services={services} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await launchApp(services);
 
   return {
     ...context,

@@ -1,3 +1,6 @@
+// FlashList and the tab navigator set state from timers. Fake timers fire only inside `act`, while a test waits.
+jest.useFakeTimers();
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,5 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
-import App from '../../../App';
+import { act } from '@testing-library/react-native';
 import { buildFakeOrder } from '../../../dev/app/fakeApiData';
 import { renderApp } from './renderApp';
 
@@ -27,10 +26,4 @@ export async function renderWithOrder(
         app.controls.updateOrder(order.id, changes);
       }),
   };
-}
-
-/** Starts the app again on the same device storage. */
-export function relaunchApp(services) {
-  screen.unmount();
-  render(<App services={services} />);
 }
