@@ -1,10 +1,18 @@
-import type { SecureStorage } from '../../src/services/secureStorage';
+import type {
+  SecureStorage,
+  TokenStorage,
+} from '../../src/services/secureStorage';
 
-const TOKEN_KEY = 'preboard.sessionToken';
+/** A browser has no keychain; the content security policy is what guards the value. */
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async token => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
-/** A browser has no keychain; the content security policy is what guards this value. */
 export const secureStorage: SecureStorage = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  ...createTokenStorage('preboard.sessionToken'),
+  pendingRevocation: createTokenStorage('preboard.pendingRevocation'),
 };

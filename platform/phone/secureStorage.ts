@@ -4,22 +4,30 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { SecureStorage } from '../../src/services/secureStorage';
+import type {
+  SecureStorage,
+  TokenStorage,
+} from '../../src/services/secureStorage';
 
-const service = 'preboard.session';
+function createTokenStorage(service: string): TokenStorage {
+  return {
+    async readToken() {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    },
+    async writeToken(token) {
+      await setGenericPassword('session', token, {
+        service,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      });
+    },
+    async deleteToken() {
+      await resetGenericPassword({ service });
+    },
+  };
+}
 
 export const secureStorage: SecureStorage = {
-  async readToken() {
-    const credentials = await getGenericPassword({ service });
-    return credentials ? credentials.password : null;
-  },
-  async writeToken(token) {
-    await setGenericPassword('session', token, {
-      service,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    });
-  },
-  async deleteToken() {
-    await resetGenericPassword({ service });
-  },
+  ...createTokenStorage('preboard.session'),
+  pendingRevocation: createTokenStorage('preboard.pendingRevocation'),
 };

@@ -9,6 +9,10 @@ import {
 } from 'react';
 import type { Session } from '../../core/api/auth';
 import { hasErrorCode } from '../api/ApiError';
+import {
+  revokeSession,
+  startRevocationRetries,
+} from '../auth/sessionRevocation';
 import { createAccountQuery } from '../queries/account';
 import type { PersistedCache } from '../queries/persistedCache';
 import { queryKeys } from '../queries/queryKeys';
@@ -21,7 +25,8 @@ interface Props {
 }
 
 export default function SessionProvider({ cache, children }: Props) {
-  const { api, crashReporter, receiptFiles, secureStorage } = useServices();
+  const services = useServices();
+  const { api, crashReporter, receiptFiles, secureStorage } = services;
   const queryClient = useQueryClient();
   const [status, setStatus] = useState<SessionStatus>(
     api.getToken() ? 'signedIn' : 'guest',
@@ -76,11 +81,15 @@ export default function SessionProvider({ cache, children }: Props) {
   const signOut = useCallback(async () => {
     const token = api.getToken();
     if (token) {
-      // Offline, the session expires on the server; the device keeps no copy of its token.
-      api.auth.revokeSession(token).catch(() => {});
+      // Not awaited, so that a slow connection does not delay the sign-out.
+      revokeSession(services, token).catch(error =>
+        crashReporter.reportError(error),
+      );
     }
     await endSession('guest');
-  }, [api, endSession]);
+  }, [api, crashReporter, endSession, services]);
+
+  useEffect(() => startRevocationRetries(services), [services]);
 
   const deleteAccount = useCallback(async () => {
     // Deletion closes the live channel as unauthorized, possibly before its response arrives.

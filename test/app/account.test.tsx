@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { FAKE_SESSION_TOKEN } from '../../dev/app/fakeApiData';
+import { ApiError } from '../../src/api/ApiError';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import {
   getCurrentRouteName,
@@ -118,6 +120,54 @@ describe('sign-out', () => {
     );
 
     expect(await readDeviceStorage()).not.toContain(order.id);
+  });
+});
+
+describe('after an offline sign-out', () => {
+  async function signOutOffline() {
+    const app = await renderApp({ path: 'account', isSignedIn: true });
+    await screen.findByText('Sign out');
+    await app.setOffline(true);
+    await signOut();
+    return {
+      ...app,
+      revokeSession: jest.spyOn(app.api.auth, 'revokeSession'),
+      readPendingToken: app.services.secureStorage.pendingRevocation.readToken,
+    };
+  }
+
+  test('reconnecting revokes the session and deletes its token', async () => {
+    const { readPendingToken, revokeSession, setOffline } =
+      await signOutOffline();
+
+    await setOffline(false);
+
+    expect(revokeSession).toHaveBeenCalledWith(FAKE_SESSION_TOKEN);
+    expect(await readPendingToken()).toBeNull();
+  });
+
+  test('the next launch revokes the session, and starts as a guest', async () => {
+    const { api, controls, revokeSession, services } = await signOutOffline();
+
+    controls.setFaults({ fail: false });
+    await relaunchApp(services);
+
+    expect(revokeSession).toHaveBeenCalledWith(FAKE_SESSION_TOKEN);
+    expect(api.getToken()).toBeNull();
+  });
+
+  test.each([
+    ['a 401 deletes the token', 'unauthorized', 401, null],
+    ['a 500 keeps it for a retry', 'internal_error', 500, FAKE_SESSION_TOKEN],
+  ])('%s', async (_name, code, status, expectedToken) => {
+    const { readPendingToken, revokeSession, setOffline } =
+      await signOutOffline();
+    revokeSession.mockRejectedValue(new ApiError(code, 'Refused.', status));
+
+    await setOffline(false);
+
+    expect(revokeSession).toHaveBeenCalledTimes(1);
+    expect(await readPendingToken()).toBe(expectedToken);
   });
 });
 

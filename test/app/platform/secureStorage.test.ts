@@ -23,3 +23,10 @@ test('a deleted token reads as null', async () => {
   await secureStorage.deleteToken();
   expect(await secureStorage.readToken()).toBeNull();
 });
+
+test('a token that awaits revocation is not read as the session token', async () => {
+  await secureStorage.pendingRevocation.writeToken('token');
+  await secureStorage.deleteToken();
+  expect(await secureStorage.readToken()).toBeNull();
+  expect(await secureStorage.pendingRevocation.readToken()).toBe('token');
+});

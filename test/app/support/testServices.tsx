@@ -18,6 +18,19 @@ function ReceiptViewer(props) {
 const createSubscribeMock = () => jest.fn((_listener?) => () => {});
 const createAsyncMock = (result?) => jest.fn().mockResolvedValue(result);
 
+function createTokenStorageMock(initialToken: string | null) {
+  let storedToken = initialToken;
+  return {
+    readToken: jest.fn(async () => storedToken),
+    writeToken: jest.fn(async (token: string) => {
+      storedToken = token;
+    }),
+    deleteToken: jest.fn(async () => {
+      storedToken = null;
+    }),
+  };
+}
+
 /** Every device service as Jest mocks. */
 export function createTestServices(api, token: string | null) {
   return {
@@ -56,9 +69,8 @@ export function createTestServices(api, token: string | null) {
       Viewer: ReceiptViewer,
     },
     secureStorage: {
-      readToken: createAsyncMock(token),
-      writeToken: createAsyncMock(),
-      deleteToken: createAsyncMock(),
+      ...createTokenStorageMock(token),
+      pendingRevocation: createTokenStorageMock(null),
     },
     sharing: {
       copyText: createAsyncMock(),
