@@ -93,8 +93,6 @@ export function buildFakeOrder(overrides: Partial<Order> = {}): Order {
   };
 }
 
-export type FakeApiData = ReturnType<typeof createFakeApiData>;
-
 /** Everything the fake API answers with. A test may change any of it. */
 export function createFakeApiData() {
   return cloneJson({

@@ -1,50 +1,32 @@
 import moment from 'moment-timezone';
 import type { ChangeEvent, CSSProperties } from 'react';
 import { palette } from '../../core/palette';
+import { formatIsoDate } from '../../core/time';
 import AppText from '../../src/components/AppText';
 import type { DateTimeFieldProps } from '../../src/services/dateTimeField';
 
-const INPUT_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
-
 export default function DateTimeField({
   label,
-  mode,
   value,
   timezone,
   minimum,
   maximum,
   onChange,
 }: DateTimeFieldProps) {
-  function formatPart(
-    instant: number,
-    part: DateTimeFieldProps['mode'],
-  ): string {
-    return moment.tz(instant, timezone).format(INPUT_FORMATS[part]);
-  }
-
-  function formatDateLimit(limit: number | undefined): string | undefined {
-    return mode === 'date' && limit !== undefined
-      ? formatPart(limit, 'date')
-      : undefined;
-  }
-
   function handleChange({ target }: ChangeEvent<HTMLInputElement>) {
-    if (!target.value || !target.validity.valid) {
-      return;
+    if (target.value && target.validity.valid) {
+      onChange(moment.tz(target.value, timezone).valueOf());
     }
-    const date = mode === 'date' ? target.value : formatPart(value, 'date');
-    const time = mode === 'time' ? target.value : formatPart(value, 'time');
-    onChange(moment.tz(`${date}T${time}`, timezone).valueOf());
   }
 
   return (
     <label style={rowStyle}>
       <AppText>{label}</AppText>
       <input
-        type={mode}
-        value={formatPart(value, mode)}
-        min={formatDateLimit(minimum)}
-        max={formatDateLimit(maximum)}
+        type="date"
+        value={formatIsoDate(value, timezone)}
+        min={formatIsoDate(minimum, timezone)}
+        max={formatIsoDate(maximum, timezone)}
         onChange={handleChange}
         style={inputStyle}
       />

@@ -3,13 +3,12 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { palette } from '../../core/palette';
-import { formatClockTime, formatWeekdayAndDate } from '../../core/time';
+import { formatWeekdayAndDate } from '../../core/time';
 import AppText from '../../src/components/AppText';
 import type { DateTimeFieldProps } from '../../src/services/dateTimeField';
 
 export default function DateTimeField({
   label,
-  mode,
   value,
   timezone,
   minimum,
@@ -17,17 +16,13 @@ export default function DateTimeField({
   onChange,
 }: DateTimeFieldProps) {
   const pickerProps = {
-    mode,
     value: new Date(value),
     timeZoneName: timezone,
-    minimumDate: minimum === undefined ? undefined : new Date(minimum),
-    maximumDate: maximum === undefined ? undefined : new Date(maximum),
+    minimumDate: new Date(minimum),
+    maximumDate: new Date(maximum),
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
   };
-  const formattedValue =
-    mode === 'date'
-      ? formatWeekdayAndDate(value, timezone)
-      : formatClockTime(value, timezone);
+  const formattedValue = formatWeekdayAndDate(value, timezone);
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,4 @@
-export type ApiEvent =
+type ApiEvent =
   | { type: 'serverTime'; epochMs: number }
   | { type: 'unreachable' }
   | { type: 'unauthorized' };

@@ -10,13 +10,12 @@ import AppText from '../components/AppText';
 import Button from '../components/Button';
 import { showFlash } from '../components/FlashMessageHost';
 import Notice from '../components/Notice';
-import Screen from '../components/Screen';
-import ScreenHeader from '../components/ScreenHeader';
 import { showErrorFlash } from '../components/showErrorFlash';
 import { useNow } from '../connection/serverClock';
 import { useServices } from '../context/ServicesContext';
 import { spacing } from '../theme';
 import CodeInput from './CodeInput';
+import SignInLayout from './SignInLayout';
 
 const RESEND_DELAY_MS = 30_000;
 const codeFormSchema = emailCodeRequestSchema.pick({ code: true }).required();
@@ -78,12 +77,7 @@ export default function CodeStep({ email, onSignedIn }: CodeStepProps) {
   }
 
   return (
-    <Screen
-      scroll
-      background="surface"
-      header={<ScreenHeader title="Sign in" />}
-      contentStyle={styles.content}
-    >
+    <SignInLayout>
       <View style={styles.introduction}>
         <AppText role="heading" aria-level={2} variant="display">
           Check your inbox
@@ -120,11 +114,10 @@ export default function CodeStep({ email, onSignedIn }: CodeStepProps) {
         loading={resend.isPending}
         onPress={() => resend.mutate()}
       />
-    </Screen>
+    </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
   introduction: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

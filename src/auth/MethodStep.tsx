@@ -9,12 +9,11 @@ import Button from '../components/Button';
 import FormTextField from '../components/FormTextField';
 import Logo from '../components/Logo';
 import Notice from '../components/Notice';
-import Screen from '../components/Screen';
-import ScreenHeader from '../components/ScreenHeader';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { colors, spacing } from '../theme';
 import { describePasskeyError } from './passkeyErrors';
+import SignInLayout from './SignInLayout';
 
 const emailFormSchema = emailCodeRequestSchema.pick({ email: true });
 
@@ -60,12 +59,7 @@ export default function MethodStep({
   const { isSubmitting } = form.formState;
 
   return (
-    <Screen
-      scroll
-      background="surface"
-      header={<ScreenHeader title="Sign in" />}
-      contentStyle={styles.content}
-    >
+    <SignInLayout>
       <View style={styles.introduction}>
         <Logo size={56} />
         <AppText
@@ -133,12 +127,11 @@ export default function MethodStep({
         loading={isSubmitting}
         onPress={() => requestCode()}
       />
-    </Screen>
+    </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
   introduction: {
     alignItems: 'center',
     gap: spacing.sm,

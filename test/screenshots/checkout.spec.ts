@@ -9,7 +9,12 @@ import {
   startCheckout,
 } from '../e2e/support/checkout';
 import { captureScreen, expect } from '../e2e/support/fixtures';
-import { applyCoupon, fillCart, getVisibleText, openCheckout } from '../e2e/support/shopping';
+import {
+  applyCoupon,
+  fillCart,
+  getVisibleText,
+  openCheckout,
+} from '../e2e/support/shopping';
 import { BURGER_MENU, clickButton, test } from '../e2e/support/traveler';
 import { buildDailyHours, insertCoupon } from '../support/fixtures';
 import { captureWithText } from './captureWithText';
@@ -21,7 +26,11 @@ function getItemPath(name: string) {
   return `/partner/items/${getSampleItem(BURGER_MENU, name).id}`;
 }
 
-test('checkout while paying', async ({ page, context, traveler: _traveler }) => {
+test('checkout while paying', async ({
+  page,
+  context,
+  traveler: _traveler,
+}) => {
   await startCheckout(page, MEAL);
   await captureScreen(page, 'checkout');
   await payWithTestCard(page, 'Decline');
@@ -36,7 +45,11 @@ test('checkout while paying', async ({ page, context, traveler: _traveler }) => 
   await getPayButton(page).click();
   await captureWithText(page, 'checkout-resolving', 'Checking your payment');
   await context.setOffline(true);
-  await captureWithText(page, 'checkout-resolving-offline', 'connection dropped');
+  await captureWithText(
+    page,
+    'checkout-resolving-offline',
+    'connection dropped',
+  );
 });
 
 test('checkout with saved methods', async ({ page, context, traveler }) => {
@@ -65,12 +78,19 @@ test('checkout guards', async ({ page, operator, traveler: _traveler }) => {
   await page.reload();
   await captureWithText(page, 'checkout-paused', 'Not taking orders');
 
-  await operator.patch(RESTAURANT_PATH, { acceptingOrders: true, hours: buildDailyHours('05:00', '11:00') });
+  await operator.patch(RESTAURANT_PATH, {
+    acceptingOrders: true,
+    hours: buildDailyHours('05:00', '11:00'),
+  });
   await page.reload();
   await captureWithText(page, 'checkout-closed', 'will confirm your order');
 });
 
-test('checkout with a coupon', async ({ page, server, traveler: _traveler }) => {
+test('checkout with a coupon', async ({
+  page,
+  server,
+  traveler: _traveler,
+}) => {
   await insertCoupon(server, { code: 'ONUS', value: 100 });
   await fillCart(page);
   await applyCoupon(page, 'ONUS');
@@ -82,9 +102,12 @@ test('checkout with a coupon', async ({ page, server, traveler: _traveler }) => 
   await captureWithText(page, 'checkout-coupon-withdrawn', 'no longer active');
 });
 
-test('empty, loading and error states', async ({ page, traveler: _traveler }) => {
+test('empty, loading and error states', async ({
+  page,
+  traveler: _traveler,
+}) => {
   await page.goto('/app/checkout');
-  await captureWithText(page, 'checkout-empty', 'Nothing to check out');
+  await captureWithText(page, 'checkout-empty', 'Your cart is empty');
 
   await page.route('/payment-methods', () => {});
   await page.goto('/app/account/payment-methods');
@@ -99,7 +122,11 @@ test('empty, loading and error states', async ({ page, traveler: _traveler }) =>
   await captureWithText(page, 'checkout-methods-error', "didn't load");
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.goto('/app/account/payment-methods');
-  await captureWithText(page, 'payment-methods-empty', 'No saved payment methods');
+  await captureWithText(
+    page,
+    'payment-methods-empty',
+    'No saved payment methods',
+  );
 });
 
 test('checkout as a guest', async ({ page }) => {

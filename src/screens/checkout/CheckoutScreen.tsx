@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
@@ -7,8 +6,8 @@ import SignInGuard from '../../components/SignInGuard';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useCartSummary } from '../../hooks/useCartSummary';
-import { returnToHome } from '../../navigation/navigationRef';
 import { createMenuQuery } from '../../queries/catalog';
+import EmptyCart from '../cart/EmptyCart';
 import CheckoutForm from './CheckoutForm';
 
 const MENU_POLL_INTERVAL_MS = 15_000;
@@ -35,12 +34,7 @@ export default function CheckoutScreen() {
         message="Your cart is saved."
       >
         <ScrollContent>
-          <EmptyState
-            icon="bag-handle-outline"
-            title="Nothing to check out"
-            message="Add something from a menu, then come back to pay."
-            action={{ label: 'Browse restaurants', onPress: returnToHome }}
-          />
+          <EmptyCart />
         </ScrollContent>
       </SignInGuard>
     </Screen>

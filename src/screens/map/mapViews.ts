@@ -13,7 +13,7 @@ const CONTROL_INSETS = { top: 24, right: 24 };
 /** `right` keeps a level change's label clear of the level switcher. */
 const ROUTE_INSETS = { ...GATE_SIGN_INSETS, top: 48, right: 104 };
 
-export interface MapView {
+interface MapView {
   level: number;
   focus: MapFocus;
 }

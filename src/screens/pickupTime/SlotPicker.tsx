@@ -62,11 +62,10 @@ export default function SlotPicker({
       <View style={styles.section}>
         <DateTimeField
           label="Pickup day"
-          mode="date"
           value={date}
           timezone={timezone}
           minimum={firstSlot}
-          maximum={slots[slots.length - 1]}
+          maximum={slots[slots.length - 1] ?? firstSlot}
           onChange={setSelectedDate}
         />
       </View>

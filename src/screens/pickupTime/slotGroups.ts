@@ -7,7 +7,7 @@ const DAY_PARTS = [
   { name: 'Evening', startHour: 17, endHour: 24 },
 ];
 
-export interface SlotDay {
+interface SlotDay {
   dayNumber: number;
   firstSlot: number;
   slots: number[];
