@@ -1,8 +1,10 @@
 import { AppState } from 'react-native';
 import type { Order } from '../../core/api/orders';
 import { showFlash } from '../components/FlashMessageHost';
+import { navigationRef } from '../navigation/navigationRef';
 import type { NotificationContent, PushService } from '../services/push';
 import type { Services } from '../services/services';
+import { wasEndedByRestaurant } from './wasEndedByRestaurant';
 
 /** Null for a status that is not announced. */
 function buildNotificationContent(order: Order): NotificationContent | null {
@@ -13,11 +15,7 @@ function buildNotificationContent(order: Order): NotificationContent | null {
       body: `Show code ${order.pickupCode}. ${pickupPoint}`,
     };
   }
-  // Only a cancellation by the restaurant has a reason.
-  if (
-    order.status === 'rejected' ||
-    (order.status === 'cancelled' && order.statusReason)
-  ) {
+  if (wasEndedByRestaurant(order)) {
     return {
       title: `${name} can't make your order`,
       body: `You won't pay for it. ${order.statusReason ?? ''}`.trim(),
@@ -45,6 +43,13 @@ async function showSystemNotification(
   }
 }
 
+function isTrackingOpen(orderId: string): boolean {
+  const route = navigationRef.isReady()
+    ? navigationRef.getCurrentRoute()
+    : undefined;
+  return route?.name === 'OrderTracking' && route.params.orderId === orderId;
+}
+
 /**
  * Announces the order's status as a system notification, or else as a flash
  * message. The server gets a confirmation only if the user could see one of
@@ -65,7 +70,9 @@ export async function deliverNotification(
     }
     const tone = order.status === 'ready' ? 'success' : 'error';
     haptics.playEffect(tone);
-    showFlash(content.title, tone, { description: content.body, onPress });
+    // On tracking, the body would repeat the screen and cover the pickup code.
+    const description = isTrackingOpen(order.id) ? undefined : content.body;
+    showFlash(content.title, tone, { description, onPress });
   }
   await api.orders.confirmNotification(order.id, order.status).catch(() => {});
 }

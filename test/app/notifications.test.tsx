@@ -87,6 +87,20 @@ test('without permission, an open app shows a flash message', async () => {
   expect(
     await screen.findByText('Your order from Runway Burger is ready'),
   ).toBeOnTheScreen();
+  expect(screen.getByText(/^Show code K7M4PX/)).toBeOnTheScreen();
+});
+
+test("on the order's tracking screen, the flash message has no body", async () => {
+  const { publishOrderChange } = await renderWithOrder(
+    {},
+    { prepare: denyPermission },
+  );
+  await screen.findByLabelText('QR code for pickup');
+
+  await publishOrderChange({ status: 'ready' });
+
+  await screen.findByText('Your order from Runway Burger is ready');
+  expect(screen.queryByText(/^Show code/)).toBeNull();
 });
 
 test('without permission, a background app sends no confirmation', async () => {

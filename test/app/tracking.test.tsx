@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/ApiError';
 import { pressButton } from './support/interactions';
-import { relaunchApp } from './support/renderApp';
+import { getCurrentRouteName, relaunchApp } from './support/renderApp';
 import { renderWithOrder } from './support/renderWithOrder';
 
 function findCurrentStep(label: string) {
@@ -41,6 +41,29 @@ test('offers a new pickup time only until the kitchen starts', async () => {
 
   await findCurrentStep('Preparing');
   expect(screen.queryByLabelText('Change pickup time')).toBeNull();
+});
+
+test("a ready order's pass opens the map to its counter", async () => {
+  await renderWithOrder({ status: 'ready' });
+  await pressButton('Map to the counter');
+  expect(await screen.findByLabelText('Airport map')).toBeOnTheScreen();
+});
+
+test.each([
+  { status: 'rejected', statusReason: null },
+  { status: 'cancelled', statusReason: 'No buns.' },
+])(
+  'an order that the restaurant $status leads to other restaurants',
+  async order => {
+    await renderWithOrder(order);
+    await pressButton('Find another restaurant');
+    expect(getCurrentRouteName()).toBe('Eat');
+  },
+);
+
+test('an order that the user cancelled can be reordered', async () => {
+  await renderWithOrder({ status: 'cancelled' });
+  expect(await screen.findByText('Reorder')).toBeOnTheScreen();
 });
 
 test("shows the server's reason when a cancellation is refused", async () => {

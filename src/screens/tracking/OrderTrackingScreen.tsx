@@ -2,19 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { canTravelerCancel, isOrderActive } from '../../../core/orderStatus';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import { convertToServerTime, useNow } from '../../connection/serverClock';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import NotificationBanner from '../../notification/NotificationBanner';
 import OrderBill from '../../orders/OrderBill';
 import OrderFallbackScreen from '../../orders/OrderFallbackScreen';
-import ReorderButton from '../../orders/ReorderButton';
 import { useOrder } from '../../queries/orders';
 import type { RootScreenProps } from '../../types/navigation';
 import PickupMapCard from '../../wayfinding/PickupMapCard';
-import StartWalkingHint from '../../wayfinding/StartWalkingHint';
 import CancelOrderButton from './CancelOrderButton';
+import EndedOrderFooter from './EndedOrderFooter';
 import PickupPass from './PickupPass';
 import StatusCard from './StatusCard';
 
@@ -43,13 +41,7 @@ export default function OrderTrackingScreen({
           subtitle={`${name} · ${airportCode} ${terminal}`}
         />
       }
-      footer={
-        !isActive && (
-          <ScreenFooter>
-            <ReorderButton order={order} />
-          </ScreenFooter>
-        )
-      }
+      footer={!isActive && <EndedOrderFooter order={order} />}
     >
       {isActive && <PickupPass order={order} />}
       <StatusCard
@@ -57,7 +49,6 @@ export default function OrderTrackingScreen({
         now={now}
         updatedAt={convertToServerTime(query.dataUpdatedAt)}
       />
-      <StartWalkingHint order={order} />
       {canTravelerCancel(order.status) && (
         <CancelOrderButton orderId={orderId} />
       )}

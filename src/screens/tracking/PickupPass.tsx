@@ -27,13 +27,14 @@ export default function PickupPass({ order }: { order: Order }) {
   const isOffline = useIsOffline();
   const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
   const isReady = order.status === 'ready';
+  const { name, gateNear, pickupPoint, timezone } = order.restaurant;
 
   return (
     <View style={styles.pass}>
       <View style={[styles.top, isReady && styles.readyTop]}>
         <View>
           <AppText variant="label" color="onFill">
-            Pickup code
+            {isReady ? 'Ready now' : 'Pickup code'}
           </AppText>
           <AppText
             role="heading"
@@ -47,7 +48,7 @@ export default function PickupPass({ order }: { order: Order }) {
             {order.pickupCode}
           </AppText>
           <AppText variant="caption" color="onFill">
-            Show it at the counter
+            Show at the counter
           </AppText>
         </View>
         <QrCode
@@ -57,30 +58,43 @@ export default function PickupPass({ order }: { order: Order }) {
         />
       </View>
       <View style={styles.bottom}>
-        <PassField
-          label="Pickup time"
-          value={formatDayAndTime(order.pickupAt, order.restaurant.timezone)}
-        />
-        {canReschedule(order.status) && (
-          <Button
-            label="Change"
-            aria-label="Change pickup time"
-            variant="secondary"
-            size="small"
-            disabled={isOffline}
-            onPress={() =>
-              navigation.navigate('PickupTime', {
-                restaurantId: order.restaurantId,
-                orderId: order.id,
-              })
-            }
-          />
-        )}
-        {isReady && (
+        <View style={styles.row}>
           <PassField
-            label="Pick up at"
-            value={order.restaurant.pickupPoint || order.restaurant.name}
+            label="Pickup time"
+            value={formatDayAndTime(order.pickupAt, timezone)}
           />
+          {canReschedule(order.status) && (
+            <Button
+              label="Change"
+              aria-label="Change pickup time"
+              variant="secondary"
+              size="small"
+              disabled={isOffline}
+              onPress={() =>
+                navigation.navigate('PickupTime', {
+                  restaurantId: order.restaurantId,
+                  orderId: order.id,
+                })
+              }
+            />
+          )}
+        </View>
+        {isReady && (
+          <View style={styles.row}>
+            <PassField
+              label={gateNear ? `Pick up near gate ${gateNear}` : 'Pick up at'}
+              value={pickupPoint || name}
+            />
+            <Button
+              label="Map"
+              aria-label="Map to the counter"
+              variant="secondary"
+              size="small"
+              onPress={() =>
+                navigation.navigate('Map', { restaurantId: order.restaurantId })
+              }
+            />
+          </View>
         )}
       </View>
     </View>
@@ -113,13 +127,16 @@ const styles = StyleSheet.create({
   },
   compactCode: { fontSize: 26, lineHeight: 36 },
   bottom: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
   field: { flexGrow: 1, flexBasis: 150, gap: 2 },
 });

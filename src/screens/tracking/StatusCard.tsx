@@ -4,7 +4,6 @@ import { isOrderActive } from '../../../core/orderStatus';
 import { describePaymentState } from '../../../core/paymentSummary';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Divider from '../../components/Divider';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,6 +12,7 @@ import {
   formatOrderTime,
 } from '../../orders/orderProgress';
 import { spacing } from '../../theme';
+import StartWalkingHint from '../../wayfinding/StartWalkingHint';
 import StatusStepper from './StatusStepper';
 
 interface StatusCardProps {
@@ -26,6 +26,7 @@ export default function StatusCard({ order, now, updatedAt }: StatusCardProps) {
   const { headline, detail, icon, tone } = describeOrderProgress(order, now);
   const isFulfillable =
     order.status !== 'cancelled' && order.status !== 'rejected';
+  const updateTime = formatOrderTime(order, updatedAt, now);
   useAnnouncement(headline);
 
   return (
@@ -33,23 +34,21 @@ export default function StatusCard({ order, now, updatedAt }: StatusCardProps) {
       {!isOrderActive(order, now) && (
         <IconTile round icon={icon} tone={tone} size={56} />
       )}
-      <View role="status" style={styles.summary}>
-        <AppText role="heading" aria-level={2} variant="title">
-          {headline}
-        </AppText>
-        <AppText color="secondary">{detail}</AppText>
+      <View style={styles.summary}>
+        <View role="status" style={styles.summary}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {headline}
+          </AppText>
+          <AppText color="secondary">{detail}</AppText>
+        </View>
+        <AppText variant="caption">{`Last updated ${updateTime}`}</AppText>
       </View>
+      <StartWalkingHint order={order} />
       {isFulfillable ? (
         <StatusStepper order={order} now={now} />
       ) : (
         <Notice tone="success" message={describePaymentState(order)} />
       )}
-      <Divider />
-      <AppText variant="caption">{`Last updated ${formatOrderTime(
-        order,
-        updatedAt,
-        now,
-      )}`}</AppText>
     </Card>
   );
 }
