@@ -21,6 +21,8 @@ interface PickupTimeFormProps {
   isSaving?: boolean;
   isDisabled?: boolean;
   onConfirm(pickupAt: string): void;
+  /** Offers ASAP while it is available. */
+  onSelectAsap?(): void;
 }
 
 export default function PickupTimeForm({
@@ -31,9 +33,10 @@ export default function PickupTimeForm({
   isSaving,
   isDisabled,
   onConfirm,
+  onSelectAsap,
 }: PickupTimeFormProps) {
   const { timezone, airportCode } = restaurant;
-  const { slots } = usePickupOptions(restaurant);
+  const { asap, slots } = usePickupOptions(restaurant);
   const isTooLate = useIsPickupTooLate(restaurant);
   const [pressedSlot, setPressedSlot] = useState<number | null>(null);
   const selection =
@@ -48,6 +51,19 @@ export default function PickupTimeForm({
         <ScreenHeader
           title={title}
           subtitle={`${airportCode} local time (${zoneLabel})`}
+          trailing={
+            onSelectAsap &&
+            asap.ok && (
+              <Button
+                label="ASAP"
+                aria-label="ASAP instead"
+                icon="flash-outline"
+                variant="text"
+                size="small"
+                onPress={onSelectAsap}
+              />
+            )
+          }
         />
       }
       footer={

@@ -18,6 +18,11 @@ export default function PickupTimeScreen({
   const cartPickupAt = useCartStore(state => state.pickupAt);
   const restaurant = menuQuery.data?.restaurant;
 
+  function savePickupTime(pickupAt: string | null) {
+    setCartPickupAt(pickupAt);
+    navigation.goBack();
+  }
+
   if (!restaurant) {
     return (
       <Screen header={<ScreenHeader title={TITLE} />}>
@@ -33,10 +38,8 @@ export default function PickupTimeScreen({
       title={TITLE}
       restaurant={restaurant}
       initialPickupAt={cartPickupAt}
-      onConfirm={pickupAt => {
-        setCartPickupAt(pickupAt);
-        navigation.goBack();
-      }}
+      onConfirm={savePickupTime}
+      onSelectAsap={() => savePickupTime(null)}
     />
   );
 }

@@ -8,13 +8,16 @@ import ChipRow from '../../components/ChipRow';
 import EmptyState from '../../components/EmptyState';
 import { useNow } from '../../connection/serverClock';
 import { useServices } from '../../context/ServicesContext';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import SlotButton from './SlotButton';
 import {
   getDayNumber,
   groupSlotsByDay,
   groupSlotsByDayPart,
 } from './slotGroups';
+import { useInitialSlotScroll } from './useInitialSlotScroll';
+
+const DAY_ROW_INDEX = 1;
 
 interface SlotPickerProps {
   timezone: string;
@@ -39,6 +42,7 @@ export default function SlotPicker({
     () => groupSlotsByDay(slots, timezone),
     [slots, timezone],
   );
+  const { scrollRef, handleSectionLayout } = useInitialSlotScroll(selectedSlot);
   const [firstSlot] = slots;
   if (firstSlot === undefined) {
     return (
@@ -58,7 +62,11 @@ export default function SlotPicker({
     formatZoneLabel(daySlots[daySlots.length - 1] ?? date, timezone);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      stickyHeaderIndices={[DAY_ROW_INDEX]}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.section}>
         <DateTimeField
           label="Pickup day"
@@ -69,17 +77,19 @@ export default function SlotPicker({
           onChange={setSelectedDate}
         />
       </View>
-      <ChipRow role="radiogroup" aria-label="Days with pickup times">
-        {days.map(day => (
-          <Chip
-            key={day.dayNumber}
-            role="radio"
-            label={formatRelativeDay(day.firstSlot, timezone, now)}
-            selected={day.dayNumber === dayNumber}
-            onPress={() => setSelectedDate(day.firstSlot)}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.dayRow}>
+        <ChipRow role="radiogroup" aria-label="Days with pickup times">
+          {days.map(day => (
+            <Chip
+              key={day.dayNumber}
+              role="radio"
+              label={formatRelativeDay(day.firstSlot, timezone, now)}
+              selected={day.dayNumber === dayNumber}
+              onPress={() => setSelectedDate(day.firstSlot)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       {daySlots.length === 0 && (
         <EmptyState
           icon="calendar-outline"
@@ -88,7 +98,13 @@ export default function SlotPicker({
         />
       )}
       {groupSlotsByDayPart(daySlots, timezone).map(part => (
-        <View key={part.name} style={styles.section}>
+        <View
+          key={part.name}
+          onLayout={event =>
+            handleSectionLayout(part.slots, event.nativeEvent.layout)
+          }
+          style={styles.section}
+        >
           <AppText role="heading" aria-level={2} variant="subheading">
             {part.name}
           </AppText>
@@ -112,7 +128,8 @@ export default function SlotPicker({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  dayRow: { paddingVertical: spacing.xs, backgroundColor: colors.page },
   section: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   grid: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFakeOrder } from '../../../dev/app/fakeApiData';
 import { getSampleMenu } from '../../../dev/sampleData';
+import { setCartPickupAt } from '../../../src/store/cartStore';
 import { fillCart } from '../support/cart';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -60,6 +61,22 @@ test("the cart's pickup time can be set offline", async () => {
   await pressButton(/^Confirm/);
 
   expect(await screen.findByText('Mon, Jan 11, 3:00 PM EST')).toBeOnTheScreen();
+});
+
+test('a scheduled pickup can become ASAP from Checkout', async () => {
+  await renderApp({
+    path: 'checkout',
+    isSignedIn: true,
+    prepare() {
+      fillCart();
+      setCartPickupAt('2027-01-12T10:30:00.000Z');
+    },
+  });
+
+  await pressButton(/Scheduled pickup/);
+  await pressButton('ASAP instead');
+
+  expect(await screen.findByText('ASAP, about 10 min')).toBeOnTheScreen();
 });
 
 test("confirming a slot moves an order's pickup", async () => {
