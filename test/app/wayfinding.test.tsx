@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getSampleMenu } from '../../dev/sampleData';
 import { setFlight } from '../../src/store/flightStore';
+import { fillCart } from './support/cart';
 import { enterText, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
@@ -61,6 +62,18 @@ test('the slot picker marks the first slot that leaves no time for the walk', as
     }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '12:45 PM EST' })).toBeOnTheScreen();
+});
+
+test('the cart warns a guest that the food would be too late', async () => {
+  await renderApp({
+    path: 'cart',
+    prepare() {
+      fillCart();
+      saveFlight('12:10');
+    },
+  });
+
+  expect(await screen.findByText('Too late for your flight')).toBeOnTheScreen();
 });
 
 test('opening the map does not ask for location', async () => {

@@ -17,6 +17,7 @@ import {
   updateCartLine,
   useCartStore,
 } from '../../store/cartStore';
+import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
 import ItemSheet from '../menu/ItemSheet';
 import CartFooter from './CartFooter';
 import CartLineRow from './CartLineRow';
@@ -66,6 +67,7 @@ export default function CartContent({ cart }: { cart: CartSummary }) {
           action={{ label: 'Dismiss', onPress: () => setCartNotice(null) }}
         />
       ) : null}
+      <CheckoutFlightWarning restaurant={restaurant} pickupAt={cart.pickupAt} />
       <Card>
         {cart.lines.map(line => (
           <CartLineRow key={line.id} line={line} onEdit={setEditedLineId} />
