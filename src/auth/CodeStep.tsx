@@ -105,7 +105,7 @@ export default function CodeStep({ email, onSignedIn }: CodeStepProps) {
       <Button
         label={
           resendSeconds > 0
-            ? `New code in ${resendSeconds} s`
+            ? `Send again in ${resendSeconds} s`
             : 'Send a new code'
         }
         variant="text"

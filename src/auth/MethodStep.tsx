@@ -113,7 +113,7 @@ export default function MethodStep({
         name="email"
         label="E-mail address"
         hint="New here? This also creates your account."
-        placeholder="name@example.com"
+        placeholder="you@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

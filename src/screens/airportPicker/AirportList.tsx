@@ -63,11 +63,6 @@ export default function AirportList({
         <>
           {query === '' && banner}
           <View style={styles.controls}>
-            <SearchField
-              label="Airport name or code"
-              value={query}
-              onChangeText={setQuery}
-            />
             <View style={styles.titleRow}>
               <AppText role="heading" variant="heading">
                 Choose your airport
@@ -82,6 +77,11 @@ export default function AirportList({
                 />
               )}
             </View>
+            <SearchField
+              label="Name, city or code"
+              value={query}
+              onChangeText={setQuery}
+            />
           </View>
         </>
       }
@@ -103,8 +103,8 @@ export default function AirportList({
 const styles = StyleSheet.create({
   controls: {
     gap: spacing.sm,
-    padding: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
   },
   titleRow: {
     flexDirection: 'row',

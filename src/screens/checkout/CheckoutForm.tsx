@@ -105,7 +105,7 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
         />
       )}
       <CheckoutFlightWarning restaurant={restaurant} pickupAt={cart.pickupAt} />
-      <ConfirmationTimeNotice restaurant={restaurant} />
+      {cart.pickup.ok && <ConfirmationTimeNotice restaurant={restaurant} />}
       <PickupCard cart={cart} onChangeTime={actions.openPickupTime} />
       {selection.canSaveMethod && totals.totalCents > 0 && (
         <SaveMethodCard selection={selection} />

@@ -24,7 +24,7 @@ export default function ConfirmationTimeNotice({
     <Notice
       icon="moon"
       title={`${restaurant.name} is closed now`}
-      message={`They will confirm your order by ${deadline}.`}
+      message={`They will confirm your order by ${deadline}. If they don't, you pay nothing.`}
     />
   );
 }

@@ -52,5 +52,10 @@ export default function ChipField<Value>({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
 });

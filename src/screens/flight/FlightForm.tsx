@@ -52,6 +52,15 @@ export default function FlightForm({ airport }: { airport: Airport }) {
     setIsSaved(true);
   }
 
+  function getGateHint() {
+    if (form.isGateMissingFromPlan) {
+      return "This gate isn't on our map, so we can't show walk times.";
+    }
+    return fields.gateText === ''
+      ? 'No gate yet? Just choose the terminal.'
+      : 'As on your boarding pass.';
+  }
+
   function handleSubmit() {
     if (form.flight) {
       saveAndClose(form.flight);
@@ -71,7 +80,7 @@ export default function FlightForm({ airport }: { airport: Airport }) {
       header={
         <ScreenHeader
           title="Your flight"
-          subtitle={`Leaving ${airport.code}`}
+          subtitle={`See what fits before you leave ${airport.code}`}
         />
       }
       footer={
@@ -80,21 +89,13 @@ export default function FlightForm({ airport }: { airport: Airport }) {
         </ScreenFooter>
       }
     >
-      <AppText color="secondary">
-        See which restaurants fit before boarding. Your flight stays on this
-        device, so update it if the gate or time changes.
-      </AppText>
       <Card>
         <TextField
           ref={gateInputRef}
           label="Gate"
           value={fields.gateText}
           onChangeText={form.changeGate}
-          hint={
-            form.isGateMissingFromPlan
-              ? "This gate isn't on our map, so we can't show walk times."
-              : 'No gate yet? Just choose the terminal.'
-          }
+          hint={getGateHint()}
           error={
             showsErrors && !form.isGateValid
               ? 'Enter one gate, such as B22 or 14.'
@@ -105,6 +106,7 @@ export default function FlightForm({ airport }: { airport: Airport }) {
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => timeInputRef.current?.focus()}
         />
         {airport.terminals.length > 1 && (
@@ -159,6 +161,10 @@ export default function FlightForm({ airport }: { airport: Airport }) {
           onChange={dayOffset => updateFields({ dayOffset })}
         />
       </Card>
+      <AppText variant="caption" align="center">
+        Your flight stays on this device, so update it if the gate or time
+        changes.
+      </AppText>
       {savedFlight && (
         <Button
           label="Remove flight"

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../core/time';
 import { buildFakeOrder } from '../../../dev/app/fakeApiData';
 import { ApiError, createOfflineError } from '../../../src/api/ApiError';
-import { useCartStore } from '../../../src/store/cartStore';
+import { setCartPickupAt, useCartStore } from '../../../src/store/cartStore';
 import {
   saveCheckoutAttempt,
   useCheckoutStore,
@@ -114,6 +114,7 @@ describe('paying', () => {
     await renderCheckout(({ controls }) => {
       controls.data.now = Date.parse('2027-01-11T23:00:00-05:00');
       fillCart('First Flight Diner', ['Buttermilk Pancakes']);
+      setCartPickupAt('2027-01-12T10:30:00.000Z');
     });
     expect(
       await screen.findByText(/confirm your order by Tue, Jan 12, 5:10 AM EST/),

@@ -20,7 +20,7 @@ test.each([
   async (_description, query, expectedCode) => {
     await renderApp({ airportCode: null });
 
-    await enterText('Airport name or code', query);
+    await enterText('Name, city or code', query);
 
     await waitFor(() => expect(listAirportCodes()).toEqual([expectedCode]));
   },
