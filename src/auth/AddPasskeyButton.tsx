@@ -4,7 +4,15 @@ import Notice from '../components/Notice';
 import { useAddPasskey } from '../queries/passkeys';
 import { describePasskeyError } from './passkeyErrors';
 
-export default function AddPasskeyButton({ onAdded }: { onAdded?(): void }) {
+interface AddPasskeyButtonProps {
+  variant?: 'primary' | 'secondary';
+  onAdded?(): void;
+}
+
+export default function AddPasskeyButton({
+  variant,
+  onAdded,
+}: AddPasskeyButtonProps) {
   const addPasskey = useAddPasskey();
 
   function handleResult(wasAdded: boolean) {
@@ -22,6 +30,7 @@ export default function AddPasskeyButton({ onAdded }: { onAdded?(): void }) {
       <Button
         label="Create a passkey"
         icon="finger-print"
+        variant={variant}
         loading={addPasskey.isPending}
         onPress={() =>
           addPasskey.mutate(undefined, { onSuccess: handleResult })

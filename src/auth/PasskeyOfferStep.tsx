@@ -4,7 +4,7 @@ import Screen from '../components/Screen';
 import ScreenFooter from '../components/ScreenFooter';
 import ScreenHeader from '../components/ScreenHeader';
 import AddPasskeyButton from './AddPasskeyButton';
-import { declinePasskeyOffer } from './passkeyOffer';
+import { declinePasskeyOffer, PASSKEY_OFFER_TEXT } from './passkeyOffer';
 
 export default function PasskeyOfferStep({ onDone }: { onDone(): void }) {
   function declineOffer() {
@@ -24,11 +24,7 @@ export default function PasskeyOfferStep({ onDone }: { onDone(): void }) {
         </ScreenFooter>
       }
     >
-      <EmptyState
-        icon="finger-print"
-        title="Sign in faster next time"
-        message="A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for."
-      />
+      <EmptyState icon="finger-print" {...PASSKEY_OFFER_TEXT} />
     </Screen>
   );
 }

@@ -55,7 +55,10 @@ export default function SignInScreen({
   async function completeCodeSignIn(session: Session): Promise<void> {
     await applySession(session);
     Keyboard.dismiss();
-    setStep((await shouldOfferPasskey(services)) ? 'passkeyOffer' : 'done');
+    // Nothing delays a payment: tracking makes the offer afterwards.
+    const shouldOffer =
+      nextRoute !== 'Checkout' && (await shouldOfferPasskey(services));
+    setStep(shouldOffer ? 'passkeyOffer' : 'done');
   }
 
   switch (step) {

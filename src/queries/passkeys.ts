@@ -10,12 +10,12 @@ const DEVICE_NAME = Platform.select({
   default: 'Web browser',
 });
 
-export function usePasskeys() {
+export function usePasskeys({ isEnabled = true } = {}) {
   const { api } = useServices();
   return useQuery({
     queryKey: queryKeys.passkeys,
     queryFn: () => api.account.listPasskeys(),
-    enabled: useSession().isSignedIn,
+    enabled: useSession().isSignedIn && isEnabled,
   });
 }
 

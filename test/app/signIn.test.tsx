@@ -80,6 +80,26 @@ test('a declined passkey offer is not repeated', async () => {
   await waitFor(() => expect(getCurrentRouteName()).toBe('Orders'));
 });
 
+test('a code sign-in continues to Checkout with no passkey offer', async () => {
+  await renderApp({ path: 'sign-in?next=Checkout' });
+  await signInWithCode();
+  await waitFor(() => expect(getCurrentRouteName()).toBe('Checkout'));
+});
+
+test.each(['Create a passkey', 'Not now'])(
+  '%s ends the passkey offer on tracking',
+  async label => {
+    const { services } = await renderWithOrder();
+    services.passkeys.createCredential.mockResolvedValue({ id: 'credential' });
+
+    await pressButton(label);
+
+    await waitFor(() =>
+      expect(screen.queryByText('Sign in faster next time')).toBeNull(),
+    );
+  },
+);
+
 test('a passkey sign-in continues to Checkout', async () => {
   const { services } = await renderApp({ path: 'sign-in?next=Checkout' });
   services.passkeys.getAssertion.mockResolvedValue({ id: 'credential' });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { canTravelerCancel, isOrderActive } from '../../../core/orderStatus';
+import PasskeyOfferCard from '../../auth/PasskeyOfferCard';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -56,6 +57,7 @@ export default function OrderTrackingScreen({
         <>
           {order.status !== 'ready' && <NotificationBanner />}
           <PickupMapCard order={order} />
+          {order.status !== 'ready' && <PasskeyOfferCard />}
         </>
       )}
       <OrderBill order={order} />
