@@ -1,6 +1,6 @@
-import { showFlash } from '../../src/components/FlashMessageHost';
+import { showOrderFlash } from '../../src/notification/showOrderFlash';
 import type { PermissionStatus } from '../../src/services/permission';
-import type { NotificationContent, PushService } from '../../src/services/push';
+import type { PushService } from '../../src/services/push';
 import { createPersistedStore } from '../../src/storage/persistedStore';
 
 const usePermissionStore = createPersistedStore<{ status: PermissionStatus }>(
@@ -10,19 +10,6 @@ const usePermissionStore = createPersistedStore<{ status: PermissionStatus }>(
 
 /** A PushService that grants every permission request and shows each notification as a flash message. */
 export function createLocalPush(): PushService {
-  const tapListeners = new Set<(orderId: string) => void>();
-
-  async function showNotification(
-    tone: 'success' | 'error',
-    orderId: string,
-    content: NotificationContent,
-  ) {
-    showFlash(content.title, tone, {
-      description: content.body,
-      onPress: () => tapListeners.forEach(listener => listener(orderId)),
-    });
-  }
-
   return {
     getPermission: async () => usePermissionStore.getState().status,
     async requestPermission() {
@@ -30,13 +17,11 @@ export function createLocalPush(): PushService {
       return 'granted';
     },
     registerDevice: async () => {},
-    onReady: (orderId, content) =>
-      showNotification('success', orderId, content),
-    onRejected: (orderId, content) =>
-      showNotification('error', orderId, content),
-    subscribeToTaps(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
-    },
+    onReady: async (orderId, content) =>
+      showOrderFlash('success', orderId, content),
+    onRejected: async (orderId, content) =>
+      showOrderFlash('error', orderId, content),
+    // The flash message handles its own tap.
+    subscribeToTaps: () => () => {},
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import type { DeviceRegistration } from '../../core/api/account';
 import { useIsOffline } from '../connection/connectionState';
@@ -48,14 +48,12 @@ export default function OrderNotifications() {
 
   useLiveOrders();
 
-  const openOrder = useCallback(
-    (orderId: string) => navigation.navigate('OrderTracking', { orderId }),
-    [navigation],
-  );
-
   useEffect(
-    () => services.push.subscribeToTaps(openOrder),
-    [services, openOrder],
+    () =>
+      services.push.subscribeToTaps(orderId =>
+        navigation.navigate('OrderTracking', { orderId }),
+      ),
+    [services, navigation],
   );
 
   useEffect(() => {
@@ -65,10 +63,10 @@ export default function OrderNotifications() {
     }
     return subscribeToOrders(queryClient, order => {
       if (recordOrderStatus(order, getNow()) && isEnabled) {
-        void deliverNotification(services, order, () => openOrder(order.id));
+        void deliverNotification(services, order);
       }
     });
-  }, [services, queryClient, isSignedIn, isEnabled, openOrder]);
+  }, [services, queryClient, isSignedIn, isEnabled]);
 
   useEffect(() => {
     if (isEnabled && permission === 'granted' && !isOffline) {

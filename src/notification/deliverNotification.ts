@@ -1,9 +1,8 @@
 import { AppState } from 'react-native';
 import type { Order } from '../../core/api/orders';
-import { showFlash } from '../components/FlashMessageHost';
-import { navigationRef } from '../navigation/navigationRef';
 import type { NotificationContent, PushService } from '../services/push';
 import type { Services } from '../services/services';
+import { showOrderFlash } from './showOrderFlash';
 import { wasEndedByRestaurant } from './wasEndedByRestaurant';
 
 /** Null for a status that is not announced. */
@@ -43,13 +42,6 @@ async function showSystemNotification(
   }
 }
 
-function isTrackingOpen(orderId: string): boolean {
-  const route = navigationRef.isReady()
-    ? navigationRef.getCurrentRoute()
-    : undefined;
-  return route?.name === 'OrderTracking' && route.params.orderId === orderId;
-}
-
 /**
  * Announces the order's status as a system notification, or else as a flash
  * message. The server gets a confirmation only if the user could see one of
@@ -58,7 +50,6 @@ function isTrackingOpen(orderId: string): boolean {
 export async function deliverNotification(
   { api, haptics, push }: Services,
   order: Order,
-  onPress: () => void,
 ): Promise<void> {
   const content = buildNotificationContent(order);
   if (!content) {
@@ -70,9 +61,7 @@ export async function deliverNotification(
     }
     const tone = order.status === 'ready' ? 'success' : 'error';
     haptics.playEffect(tone);
-    // On tracking, the body would repeat the screen and cover the pickup code.
-    const description = isTrackingOpen(order.id) ? undefined : content.body;
-    showFlash(content.title, tone, { description, onPress });
+    showOrderFlash(tone, order.id, content);
   }
   await api.orders.confirmNotification(order.id, order.status).catch(() => {});
 }
