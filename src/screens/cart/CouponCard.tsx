@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { MAX_COUPON_CODE_LENGTH } from '../../../core/limits';
-import { formatCents } from '../../../core/money';
 import { getErrorMessage } from '../../api/ApiError';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { setCartCoupon } from '../../store/cartStore';
+import AppliedCouponNotice from './AppliedCouponNotice';
 
 const REMOVE_ACTION = {
   label: 'Remove coupon',
@@ -91,11 +91,9 @@ export default function CouponCard({ cart }: { cart: CartSummary }) {
     );
   }
   return (
-    <Notice
-      tone="success"
-      icon="pricetag"
-      title={`${coupon.code} applied`}
-      message={`You save ${formatCents(totals.discountCents)} on this order.`}
+    <AppliedCouponNotice
+      code={coupon.code}
+      discountCents={totals.discountCents}
       action={REMOVE_ACTION}
     />
   );

@@ -26,6 +26,15 @@ export default function PickupCard({
   const { timezone } = restaurant;
   const { asap, slots } = options;
 
+  function describeAsap(): string {
+    if (asap.ok) {
+      const readyTime = formatTime(asap.value, timezone);
+      return `About ${getPrepMinutes(restaurant)} min, at ${readyTime}`;
+    }
+    // The error's message asks for a pickup time.
+    return pickupAt ? 'Not available right now' : asap.error.message;
+  }
+
   function describeSchedule(): string {
     if (pickupAt) {
       return formatDayAndTime(pickupAt, timezone);
@@ -41,14 +50,7 @@ export default function PickupCard({
         <ChoiceRow
           role="radio"
           label="ASAP"
-          description={
-            asap.ok
-              ? `About ${getPrepMinutes(restaurant)} min, at ${formatTime(
-                  asap.value,
-                  timezone,
-                )}`
-              : asap.error.message
-          }
+          description={describeAsap()}
           checked={pickupAt === null && asap.ok}
           disabled={!asap.ok}
           onPress={() => setCartPickupAt(null)}

@@ -12,6 +12,7 @@ import {
   usePaymentProgressStore,
 } from '../../store/checkoutStore';
 import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
+import AppliedCouponNotice from '../cart/AppliedCouponNotice';
 import CheckoutBill from './CheckoutBill';
 import CheckoutFooter from './CheckoutFooter';
 import { listBlockingProblems, type CheckoutActions } from './checkoutProblems';
@@ -111,6 +112,12 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
         <SaveMethodCard selection={selection} />
       )}
       {!cart.coupon && <OfferSuggestion cart={cart} />}
+      {cart.coupon && !couponError && (
+        <AppliedCouponNotice
+          code={cart.coupon.code}
+          discountCents={totals.discountCents}
+        />
+      )}
       <CheckoutBill cart={cart} />
       <PaymentMethodSheet
         visible={isSheetVisible}

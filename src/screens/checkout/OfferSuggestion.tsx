@@ -2,6 +2,7 @@ import { evaluateCoupon } from '../../../core/coupons';
 import { formatCents } from '../../../core/money';
 import Notice from '../../components/Notice';
 import { useNow } from '../../connection/serverClock';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { useOffers } from '../../queries/offers';
 import { setCartCoupon } from '../../store/cartStore';
@@ -37,7 +38,10 @@ export default function OfferSuggestion({ cart }: { cart: CartSummary }) {
       message={`You can save ${formatCents(discountCents)} on this order.`}
       action={{
         label: `Use ${coupon.code}`,
-        onPress: () => setCartCoupon(coupon),
+        onPress() {
+          setCartCoupon(coupon);
+          announceMessage(`${coupon.code} applied`);
+        },
       }}
     />
   );

@@ -127,6 +127,7 @@ describe('paying', () => {
     expect(
       await screen.findByRole('button', { name: 'Pay $11.76' }),
     ).toBeEnabled();
+    expect(screen.getByText('WELCOME10 applied')).toBeVisible();
   });
 
   test('Pay is disabled while offline', async () => {
