@@ -1,7 +1,18 @@
 import { captureScreen, expect } from '../e2e/support/fixtures';
-import { addVirtualAuthenticator, BURGER_MENU, clickButton,  openHome, openTab, placeBurgerOrder, test, TRAVELER_EMAIL } from '../e2e/support/traveler';
+import { getVisibleText } from '../e2e/support/shopping';
+import {
+  addVirtualAuthenticator,
+  BURGER_MENU,
+  clickButton,
+  openHome,
+  openTab,
+  placeBurgerOrder,
+  test,
+  TRAVELER_EMAIL,
+} from '../e2e/support/traveler';
 import { setOrderStatus } from '../support/orders';
 import { listSignInCodes } from '../support/signIn';
+import { captureScrolledTo } from './captureScrolledTo';
 import { captureWithText } from './captureWithText';
 
 test('sign-in', async ({ page, server }) => {
@@ -35,13 +46,20 @@ test('account', async ({ page, traveler, operator }) => {
   await openTab(page, 'Account');
   await captureWithText(page, 'account-new', 'Add your name');
   await clickButton(page, 'Add your name');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Test Traveler With a Long Name');
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Test Traveler With a Long Name');
   await page.getByRole('textbox', { name: 'Phone' }).fill('555');
   await clickButton(page, 'Save');
   await captureWithText(page, 'profile-invalid', 'Enter a phone number');
   await page.getByRole('textbox', { name: 'Phone' }).fill('(212) 555-0142');
   await clickButton(page, 'Save');
-  await captureWithText(page, 'account', 'Default airport');
+  await captureWithText(page, 'account-saved', 'Your details are saved');
+  await expect(getVisibleText(page, 'Your details are saved')).toBeHidden();
+  await captureScrolledTo(getVisibleText(page, 'Sign out'), 'account');
+  await clickButton(page, 'Sign out');
+  await captureWithText(page, 'sign-out-prompt', 'Yes, sign out');
+  await page.keyboard.press('Escape');
 
   await clickButton(page, 'Favorites');
   await captureWithText(page, 'favorites-empty', 'No favorites yet');
@@ -64,6 +82,19 @@ test('account', async ({ page, traveler, operator }) => {
   await captureWithText(page, 'delete-account-confirm', 'Delete forever');
 });
 
+test('sign-in after the session ends', async ({ page, context, traveler }) => {
+  await traveler.post('/auth/sign-out', {});
+  await page.goto('/app/orders');
+  await captureWithText(page, 'sign-in-expired', 'Your session has ended');
+  await context.setOffline(true);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(TRAVELER_EMAIL);
+  await clickButton(page, 'Send me a code');
+  await captureScrolledTo(
+    getVisibleText(page, "can't reach Preboard"),
+    'sign-in-offline',
+  );
+});
+
 test('offers', async ({ page, server }) => {
   await openHome(page);
   await openTab(page, 'Offers');
@@ -78,7 +109,10 @@ test('offers', async ({ page, server }) => {
 
 test('crash recovery', async ({ page, context }) => {
   await context.route('**/coupons?*', route =>
-    route.fulfill({ json: [null], headers: { 'x-server-time': String(Date.now()) } }),
+    route.fulfill({
+      json: [null],
+      headers: { 'x-server-time': String(Date.now()) },
+    }),
   );
   await openHome(page);
   await openTab(page, 'Offers');

@@ -57,6 +57,8 @@ test('checkout with saved methods', async ({ page, context, traveler }) => {
   await saveTestMethod(traveler, 'card');
   await page.goto('/app/account/payment-methods');
   await captureWithText(page, 'payment-methods', 'Ending in 4242');
+  await clickButton(page, 'Remove Visa');
+  await captureWithText(page, 'payment-methods-remove', 'not affected');
   await startCheckout(page, MEAL);
   await openMethodSheet(page);
   await captureScreen(page, 'checkout-method-sheet');
@@ -83,7 +85,11 @@ test('checkout guards', async ({ page, operator, traveler: _traveler }) => {
     hours: buildDailyHours('05:00', '11:00'),
   });
   await page.reload();
-  await captureWithText(page, 'checkout-closed', 'will confirm your order');
+  await captureWithText(page, 'checkout-closed', 'closed right now');
+  await clickButton(page, 'Choose a new time');
+  await page.getByRole('radio', { name: '5:30 AM' }).click();
+  await clickButton(page, 'Confirm pickup time');
+  await captureWithText(page, 'checkout-scheduled', 'will confirm your order');
 });
 
 test('checkout with a coupon', async ({
@@ -110,15 +116,13 @@ test('empty, loading and error states', async ({
   await captureWithText(page, 'checkout-empty', 'Your cart is empty');
 
   await page.route('/payment-methods', () => {});
-  await page.goto('/app/account/payment-methods');
-  await captureWithText(page, 'payment-methods-loading', 'Payment methods');
+  await fillCart(page);
+  await openCheckout(page);
+  await captureWithText(page, 'checkout-loading', 'Pick up in');
   await page.route('/payment-methods', async route =>
     route.fulfill({ response: await route.fetch(), status: 500 }),
   );
   await page.reload();
-  await captureWithText(page, 'payment-methods-error', 'Try again');
-  await fillCart(page);
-  await openCheckout(page);
   await captureWithText(page, 'checkout-methods-error', "didn't load");
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.goto('/app/account/payment-methods');
@@ -133,4 +137,14 @@ test('checkout as a guest', async ({ page }) => {
   await fillCart(page);
   await page.goto('/app/checkout');
   await captureWithText(page, 'checkout-guest', 'Sign in to pay');
+});
+
+test('checkout while the order is sent', async ({
+  page,
+  traveler: _traveler,
+}) => {
+  await startCheckout(page);
+  await page.route('/orders', () => {});
+  await payWithTestCard(page);
+  await captureWithText(page, 'checkout-submitting', 'Placing your order');
 });

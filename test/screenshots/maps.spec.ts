@@ -1,8 +1,30 @@
 import { readFileSync } from 'node:fs';
 import { captureScreen, expect } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/shopping';
-import { openTracking, placeBurgerOrder, test } from '../e2e/support/traveler';
-import { choosePlanFile, openAirportPage, fillFlightForm, getMap, getPin, openAirport, openMap, saveFlight, selectOption } from '../e2e/support/wayfinding';
+import {
+  fillCart,
+  getButton,
+  getVisibleText,
+  openCheckout,
+} from '../e2e/support/shopping';
+import {
+  BURGER_MENU,
+  openTracking,
+  placeBurgerOrder,
+  test,
+} from '../e2e/support/traveler';
+import {
+  choosePlanFile,
+  openAirportPage,
+  fillFlightForm,
+  getMap,
+  getPin,
+  openAirport,
+  openMap,
+  saveFlight,
+  selectOption,
+} from '../e2e/support/wayfinding';
+import { captureScrolledTo } from './captureScrolledTo';
+import { captureWithText } from './captureWithText';
 
 const BUNDLED_PLANS = [
   { code: 'JFK', terminal: 'Terminal 4', levels: [1, 2, 3] },
@@ -51,11 +73,41 @@ test('the pickup map', async ({ page, traveler }) => {
   await openAirport(page);
   await saveFlight(page, 'B31', '1:20 pm');
   await openTracking(page, await placeBurgerOrder(traveler));
-  await page.getByRole('img', { name: /^Pickup counter/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'map-pickup-card');
+  await captureWithText(page, 'tracking-with-flight', 'Start walking');
+  await captureScrolledTo(getVisibleText(page, 'Schematic'), 'map-pickup-card');
   await getButton(page, 'Open the map').click();
   await expect(getMap(page)).toBeVisible();
   await captureScreen(page, 'map-pickup');
+});
+
+test('an order that is tight for the flight', async ({
+  page,
+  traveler: _traveler,
+}) => {
+  await openAirport(page);
+  await saveFlight(page, 'B31', '12:20 pm');
+  await fillCart(page);
+  await captureWithText(page, 'cart-flight-warning', 'for your flight');
+  await openCheckout(page);
+  await captureWithText(page, 'checkout-flight-warning', 'Pay with');
+  await getButton(page, 'ASAP').click();
+  await selectOption(page, /^12:30\sPM/);
+  await captureWithText(page, 'pickup-time-too-late', 'This time is too late');
+});
+
+test("the traveler's position and the map's notes", async ({
+  page,
+  context,
+}) => {
+  const { lat, lng } = BURGER_MENU.restaurant;
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: lat + 0.0004, longitude: lng });
+  await openAirport(page);
+  await openMap(page);
+  await getButton(page, 'Show my position').click();
+  await captureScreen(page, 'map-position');
+  await getButton(page, 'About this map').click();
+  await captureWithText(page, 'map-about', 'This is a schematic');
 });
 
 test('the terminal diagram list', async ({ page }) => {
@@ -79,6 +131,8 @@ test('the plan upload', async ({ consolePage: page, server }) => {
   await page.getByText('cannot be used').scrollIntoViewIfNeeded();
   await captureScreen(page, 'console-plan-refused');
   await choosePlanFile(page, readFileSync('assets/plans/JFK.geojson', 'utf8'));
-  await page.getByRole('group', { name: 'Plan preview' }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('group', { name: 'Plan preview' })
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'console-plan-preview');
 });
