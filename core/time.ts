@@ -85,3 +85,14 @@ export function formatRelativeDay(
 export function formatDayAndTime(instant: Instant, timezone: string): string {
   return moment.tz(instant, timezone).format('ddd, MMM D, h:mm A z');
 }
+
+/** The time, with the day unless it is today at the airport. */
+export function formatTimeOrDayAndTime(
+  instant: Instant,
+  timezone: string,
+  now: number,
+): string {
+  return formatIsoDate(instant, timezone) === formatIsoDate(now, timezone)
+    ? formatTime(instant, timezone)
+    : formatDayAndTime(instant, timezone);
+}

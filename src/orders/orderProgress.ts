@@ -6,9 +6,7 @@ import {
 } from '../../core/orderStatus';
 import { ACCEPT_TIMEOUT_MS } from '../../core/pickup';
 import {
-  formatDayAndTime,
-  formatIsoDate,
-  formatTime,
+  formatTimeOrDayAndTime,
   HOUR_MS,
   MINUTE_MS,
   type Instant,
@@ -50,16 +48,12 @@ export const STATUS_APPEARANCES: Record<OrderStatus, StatusAppearance> = {
   rejected: { icon: 'alert-circle', tone: 'error', headline: 'Order rejected' },
 };
 
-/** The airport's time, with the date unless it is today there. */
 export function formatOrderTime(
   order: Order,
   instant: Instant,
   now: number,
 ): string {
-  const { timezone } = order.restaurant;
-  return formatIsoDate(instant, timezone) === formatIsoDate(now, timezone)
-    ? formatTime(instant, timezone)
-    : formatDayAndTime(instant, timezone);
+  return formatTimeOrDayAndTime(instant, order.restaurant.timezone, now);
 }
 
 /** Null when the estimate has passed or is more than an hour away. */

@@ -1,9 +1,9 @@
 import type { Order } from '../../core/api/orders';
 import { isOrderActive } from '../../core/orderStatus';
-import { MINUTE_MS } from '../../core/time';
+import { formatTimeOrDayAndTime, MINUTE_MS } from '../../core/time';
 import Notice from '../components/Notice';
 import { useNow } from '../connection/serverClock';
-import { formatUpcomingTime, listFlightWarnings } from './flightText';
+import { listFlightWarnings } from './flightText';
 import { useFlightWalk } from './useFlight';
 
 /** When to leave the gate for the counter, and the counter for the gate. */
@@ -32,8 +32,8 @@ export default function StartWalkingHint({ order }: { order: Order }) {
 
   const { minutes } = walk.route;
   const startAt = pickupAt - minutes * MINUTE_MS;
-  const startTime = formatUpcomingTime(startAt, counter.timezone, now);
-  const returnTime = formatUpcomingTime(
+  const startTime = formatTimeOrDayAndTime(startAt, counter.timezone, now);
+  const returnTime = formatTimeOrDayAndTime(
     flight.boardingAt - minutes * MINUTE_MS,
     counter.timezone,
     now,

@@ -1,5 +1,4 @@
-import { formatDayAndTime, formatTime, MINUTE_MS } from '../../core/time';
-import { getDayOffset } from '../../core/wayfinding/boardingTime';
+import { formatTimeOrDayAndTime, MINUTE_MS } from '../../core/time';
 import {
   assessFlightFit,
   type Counter,
@@ -20,24 +19,13 @@ export function describeDeparturePoint({ gate, terminal }: Flight): string {
   return gate ? `Gate ${gate} · ${terminal}` : terminal;
 }
 
-/** Names the date unless it is today at the airport. */
-export function formatUpcomingTime(
-  instant: number,
-  timezone: string,
-  now: number,
-): string {
-  return getDayOffset(instant, timezone, now) === 0
-    ? formatTime(instant, timezone)
-    : formatDayAndTime(instant, timezone);
-}
-
 /** Such as "Boards 1:20 PM EST, in 1 h 20 min". */
 export function describeBoarding(
   boardingAt: number,
   timezone: string,
   now: number,
 ): string {
-  const time = formatUpcomingTime(boardingAt, timezone, now);
+  const time = formatTimeOrDayAndTime(boardingAt, timezone, now);
   const minutes = Math.ceil((boardingAt - now) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes <= 0) {
@@ -85,8 +73,8 @@ function findTimingWarning({
     pickupAt,
     flight.boardingAt,
   );
-  const pickupTime = formatUpcomingTime(pickupAt, counter.timezone, now);
-  const boardingTime = formatUpcomingTime(
+  const pickupTime = formatTimeOrDayAndTime(pickupAt, counter.timezone, now);
+  const boardingTime = formatTimeOrDayAndTime(
     flight.boardingAt,
     counter.timezone,
     now,
