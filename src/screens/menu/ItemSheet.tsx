@@ -1,5 +1,10 @@
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type { MenuItem, ModifierGroup } from '../../../core/api/menus';
 import type { OrderLine } from '../../../core/api/orders';
 import { MAX_ITEM_NOTE_LENGTH } from '../../../core/limits';
@@ -13,7 +18,6 @@ import RemoteImage from '../../components/RemoteImage';
 import SheetContent from '../../components/SheetContent';
 import SheetModal from '../../components/SheetModal';
 import SheetTextField from '../../components/SheetTextField';
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import ItemFacts from './ItemFacts';
 import ModifierGroupField from './ModifierGroupField';
 import {
@@ -21,6 +25,7 @@ import {
   listAvailableOptions,
   toggleOption,
 } from './optionSelection';
+import { useCoverHeight } from './useCoverHeight';
 
 interface ItemSheetProps {
   item: MenuItem;
@@ -37,7 +42,8 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
   const [note, setNote] = useState(editedLine?.note ?? '');
   // The form stays on screen while the sheet closes, where a second tap would add the item twice.
   const isSubmitted = useRef(false);
-  const isWindowShort = useIsWindowShort();
+  const height = useCoverHeight();
+  const coverStyle = useMemo(() => ({ height }), [height]);
   // The fields are off screen as the slide starts, so they render after its first frame.
   const hasFields = useDeferredValue(true, false) && !item.soldOut;
 
@@ -99,11 +105,7 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
       title={item.name}
       cover={
         item.imageUrl !== null && (
-          <RemoteImage
-            path={item.imageUrl}
-            width={960}
-            style={isWindowShort ? styles.shortCover : styles.cover}
-          />
+          <RemoteImage path={item.imageUrl} width={960} style={coverStyle} />
         )
       }
       footer={footer}
@@ -146,8 +148,3 @@ export default function ItemSheet(props: ItemSheetProps) {
     </SheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { height: 220 },
-  shortCover: { height: 100 },
-});

@@ -9,6 +9,7 @@ import { useMenu } from '../../queries/catalog';
 import type { RootScreenProps } from '../../types/navigation';
 import { returnToHome } from '../../navigation/navigationRef';
 import MenuContent from './MenuContent';
+import MenuSkeleton from './MenuSkeleton';
 
 export default function MenuScreen({
   navigation,
@@ -30,6 +31,9 @@ export default function MenuScreen({
         initialItemId={itemId}
       />
     );
+  }
+  if (!menuQuery.error) {
+    return <MenuSkeleton />;
   }
   return (
     <Screen header={<ScreenHeader title="Menu" />}>

@@ -11,12 +11,9 @@ import RemoteImage from '../../components/RemoteImage';
 import RestaurantBadges from '../../components/RestaurantBadges';
 import Touchable from '../../components/Touchable';
 import { useNow } from '../../connection/serverClock';
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
 import { HoursSheet } from './lazySheets';
-
-const COVER_HEIGHT = 200;
-const SHORT_COVER_HEIGHT = 120;
+import { useCoverHeight } from './useCoverHeight';
 
 interface RestaurantHeaderProps {
   restaurant: Restaurant;
@@ -46,7 +43,7 @@ function AvailabilityNotice({ restaurant }: { restaurant: Restaurant }) {
 
 function RestaurantHeader({ restaurant, topInset }: RestaurantHeaderProps) {
   const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
-  const coverHeight = useIsWindowShort() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
+  const coverHeight = useCoverHeight();
   return (
     <>
       <RemoteImage
