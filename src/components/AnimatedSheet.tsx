@@ -3,7 +3,7 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
@@ -71,6 +71,8 @@ function AnimatedSheet({ id, isTall }: AnimatedSheetProps) {
     height: useSafeAreaFrame().height - topInset,
     offset: { top: 0, right: 0, bottom: 0, left: 0 },
   });
+  // A new `onClose` would change `expand`, and SheetBody would call it again.
+  const handleClose = useCallback(() => requestSheetClose(id), [id]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -90,7 +92,7 @@ function AnimatedSheet({ id, isTall }: AnimatedSheetProps) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        onClose={() => requestSheetClose(id)}
+        onClose={handleClose}
       >
         <SheetBody id={id} />
       </BottomSheet>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS } from '../../core/time';
 import { createPersistedCache } from '../../src/queries/persistedCache';
 import { createQueryClient } from '../../src/queries/queryClient';
 import { queryKeys } from '../../src/queries/queryKeys';
@@ -55,6 +56,48 @@ test('the cache stores only the newest five pages of history', async () => {
 
   expect(secondClient.getQueryData(queryKeys.pastOrders)).toMatchObject({
     pages: [1, 2, 3, 4, 5],
+  });
+});
+
+describe('a stored menu', () => {
+  const STORAGE_KEY = 'preboard.cache.menu-["menu","r1"]';
+
+  function buildEntry({ buster = '1', ageMs = 0 } = {}) {
+    return encodeStoredValue({
+      queryKey: ['menu', 'r1'],
+      queryHash: '["menu","r1"]',
+      state: { data: 'stored', dataUpdatedAt: Date.now() - ageMs },
+      buster,
+    });
+  }
+
+  async function loadMenu(storedText: string, staleTime = Infinity) {
+    await AsyncStorage.setItem(STORAGE_KEY, storedText);
+    const client = createQueryClient();
+    await createPersistedCache(client).restoreQueries();
+    return client.query({
+      queryKey: queryKeys.menu('r1'),
+      queryFn: () => 'fetched',
+      staleTime,
+    });
+  }
+
+  test('is available without a request', async () => {
+    expect(await loadMenu(buildEntry())).toBe('stored');
+  });
+
+  test('keeps its age', async () => {
+    const entry = buildEntry({ ageMs: DAY_MS });
+
+    expect(await loadMenu(entry, HOUR_MS)).toBe('fetched');
+  });
+
+  test.each([
+    ['damaged', buildEntry().replace('stored', 'stared')],
+    ['expired', buildEntry({ ageMs: 91 * DAY_MS })],
+    ['of another version', buildEntry({ buster: '0' })],
+  ])('is ignored when it is %s', async (_condition, storedText) => {
+    expect(await loadMenu(storedText)).toBe('fetched');
   });
 });
 

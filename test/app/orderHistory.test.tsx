@@ -1,10 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildFakeOrder } from '../../dev/app/fakeApiData';
-import { useCartStore } from '../../src/store/cartStore';
+import { clearCart, useCartStore } from '../../src/store/cartStore';
 import { fillCart } from './support/cart';
 import { pressButton } from './support/interactions';
 import { updateClassicBurger } from './support/menuData';
-import { getCurrentRouteName, renderApp } from './support/renderApp';
+import {
+  getCurrentRouteName,
+  relaunchApp,
+  renderApp,
+} from './support/renderApp';
 import { renderWithOrder, TRACKING_PATH } from './support/renderWithOrder';
 
 const COLLECTED = { status: 'collected' } as const;
@@ -118,6 +122,22 @@ describe('Reorder', () => {
     await pressButton(/^Reorder/);
     await pressButton('Keep my cart');
     expect(listCartItemNames()).toEqual(['Pork Dumplings']);
+  });
+
+  test('works offline after a restart, from the stored menu', async () => {
+    const { services, setOffline } = await renderWithOrder(COLLECTED, {
+      path: RECEIPT_PATH,
+    });
+    await pressButton(/^Reorder/);
+    await screen.findByText('Your cart');
+    await act(async () => clearCart());
+    await relaunchApp(services);
+    await setOffline(true);
+
+    await pressButton(/^Reorder/);
+
+    await screen.findByText('Your cart');
+    expect(listCartItemNames()).toContain('Classic Burger');
   });
 
   test('leaves the cart alone when nothing is available', async () => {

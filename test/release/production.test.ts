@@ -152,6 +152,15 @@ describe('the build', () => {
     },
   );
 
+  test("starts the app's script with V8's compile hint", async () => {
+    const guest = createApiClient(servers[0].url);
+    const html = String((await guest.get('/app/')).body);
+
+    const script = await guest.get(html.match(/src="([^"]+\.js)"/)![1]);
+
+    expect(String(script.body)).toMatch(/^\/\/# allFunctionsCalledOnLoad\n/);
+  });
+
   test('runs the app in Chromium under its security policy', async () => {
     const menuUrl = `${servers[0].url}/app/menu/${item.restaurantId}`;
 
