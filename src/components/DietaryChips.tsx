@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import {
   DIETARY_TAG_LABELS,
   DIETARY_TAGS,
@@ -16,7 +16,10 @@ function DietaryChips({
   tags?: readonly DietaryTag[];
 }) {
   const selectedTags = useFilterStore(state => state.dietaryTags);
-  return useDeferredTail(tags, VISIBLE_CHIP_COUNT).map(tag => (
+  // A filter chosen on another screen comes first, or it could hide dishes from off screen.
+  const [initialTags] = useState(selectedTags);
+  const sortedTags = [...new Set([...initialTags, ...tags])];
+  return useDeferredTail(sortedTags, VISIBLE_CHIP_COUNT).map(tag => (
     <Chip
       key={tag}
       label={DIETARY_TAG_LABELS[tag]}
