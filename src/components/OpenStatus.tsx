@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Restaurant } from '../../core/api/restaurants';
 import { getOpenState } from '../../core/hours';
@@ -12,10 +13,7 @@ interface OpenStatusProps {
   variant?: 'label' | 'caption';
 }
 
-export default function OpenStatus({
-  restaurant,
-  variant = 'label',
-}: OpenStatusProps) {
+function OpenStatus({ restaurant, variant = 'label' }: OpenStatusProps) {
   const now = useNow();
   const openState = getOpenState(restaurant, now);
   const color =
@@ -33,6 +31,8 @@ export default function OpenStatus({
     </View>
   );
 }
+
+export default memo(OpenStatus);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },

@@ -44,8 +44,8 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
   const isSubmitted = useRef(false);
   const height = useCoverHeight();
   const coverStyle = useMemo(() => ({ height }), [height]);
-  // The fields are off screen as the slide starts, so they render after its first frame.
-  const hasFields = useDeferredValue(true, false) && !item.soldOut;
+  // The slide's first frames show only the top of the sheet, so the rest renders afterwards.
+  const hasDetails = useDeferredValue(true, false);
 
   const groups = item.modifierGroups;
   const options = listAvailableOptions(selectedIds, groups);
@@ -108,15 +108,17 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
           <RemoteImage path={item.imageUrl} width={960} style={coverStyle} />
         )
       }
-      footer={footer}
+      footer={hasDetails && footer}
       onClose={onClose}
     >
-      <ItemFacts
-        item={item}
-        quantity={quantity}
-        onQuantityChange={setQuantity}
-      />
-      {hasFields && (
+      {hasDetails && (
+        <ItemFacts
+          item={item}
+          quantity={quantity}
+          onQuantityChange={setQuantity}
+        />
+      )}
+      {hasDetails && !item.soldOut && (
         <>
           {groups.map(group => (
             <ModifierGroupField

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
@@ -35,10 +35,9 @@ function SearchResults({
   const listRef = useRef<FlashListRef<SearchRow>>(null);
   const restaurantsQuery = useRestaurants(airportId);
   const restaurants = restaurantsQuery.data;
-  const { rows, hasCriteria, isLocal, isLoading } = useSearchResults(
-    airportId,
-    restaurants,
-    query,
+  // Deferred, so that a keystroke can interrupt the rendering of new results.
+  const { rows, hasCriteria, isLocal, isLoading } = useDeferredValue(
+    useSearchResults(airportId, restaurants, query),
   );
 
   useEffect(() => {

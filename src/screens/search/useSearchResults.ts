@@ -82,5 +82,9 @@ export function useSearchResults(
     return results ? buildRows(results, restaurants) : [];
   }, [data, isLocal, query, restaurants]);
 
-  return { rows, hasCriteria, isLocal, isLoading: isFetching && !isLocal };
+  const isLoading = isFetching && !isLocal;
+  return useMemo(
+    () => ({ rows, hasCriteria, isLocal, isLoading }),
+    [rows, hasCriteria, isLocal, isLoading],
+  );
 }
