@@ -16,7 +16,11 @@ export default function PickupTimeScreen({
   const { restaurantId, orderId } = route.params;
   const menuQuery = useMenu(restaurantId);
   const cartPickupAt = useCartStore(state => state.pickupAt);
-  const restaurant = menuQuery.data?.restaurant;
+  // The cart's copy serves offline once the menu has left the cache.
+  const cartRestaurant = useCartStore(state =>
+    state.restaurant?.id === restaurantId ? state.restaurant : null,
+  );
+  const restaurant = menuQuery.data?.restaurant ?? cartRestaurant;
 
   function savePickupTime(pickupAt: string | null) {
     setCartPickupAt(pickupAt);

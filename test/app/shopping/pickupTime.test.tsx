@@ -48,13 +48,14 @@ test('slots that the server omits as full are not offered', async () => {
   expect(screen.getAllByLabelText(/[AP]M EST/).length).toBe(1);
 });
 
-test("the cart's pickup time can be set offline", async () => {
-  const { setOffline } = await renderApp({
+test("the cart's pickup time can be set offline, with no cached menu", async () => {
+  await renderApp({
     path: 'cart',
-    prepare: () => fillCart(),
+    prepare({ controls }) {
+      fillCart();
+      controls.setFaults({ fail: true });
+    },
   });
-  await screen.findByLabelText('Edit Classic Burger');
-  await setOffline(true);
 
   await pressControl('radio', /Schedule/);
   await selectSlot('3:00 PM EST');
