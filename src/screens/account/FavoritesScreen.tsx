@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
+import SkeletonList from '../../components/SkeletonList';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { returnToHome } from '../../navigation/navigationRef';
 import { useFavorites } from '../../queries/favorites';
@@ -16,7 +17,9 @@ function FavoriteList() {
   useRefetchOnFocus(query.refetch);
   const favorites = query.data;
   if (!favorites) {
-    return <QueryFallback query={query} />;
+    return (
+      <QueryFallback query={query} placeholder={<SkeletonList hasCovers />} />
+    );
   }
 
   const airportCodes = [
