@@ -12,6 +12,7 @@ import {
   openMenu,
 } from '../e2e/support/shopping';
 import { BURGER_MENU } from '../e2e/support/traveler';
+import { openAirport } from '../e2e/support/wayfinding';
 import { captureScrolledTo } from './captureScrolledTo';
 import { captureWithText } from './captureWithText';
 
@@ -63,11 +64,18 @@ test('links to nothing', async ({ page }) => {
 
 test('menu with no matches, and offline', async ({ page, context }) => {
   await openMenu(page);
+  await addItem(page, 'Classic Burger');
   await context.setOffline(true);
   await captureWithText(page, 'menu-offline', "You're offline");
   await context.setOffline(false);
+  await openAirport(page);
   await page.getByRole('checkbox', { name: 'Kosher' }).click();
-  await captureScrolledTo(getVisibleText(page, /^No .* match/), 'menu-empty');
+  await openCart(page);
+  await getButton(page, 'Add more items').click();
+  await captureScrolledTo(
+    getVisibleText(page, 'No dishes match'),
+    'menu-empty',
+  );
 });
 
 test('search', async ({ page }) => {
