@@ -71,15 +71,17 @@ export default function MethodStep({
         >
           Skip the line
         </AppText>
-        <AppText color="secondary" align="center">
-          Sign in to pay ahead, follow your order and keep your receipts.
-        </AppText>
+        {status !== 'expired' && (
+          <AppText color="secondary" align="center">
+            Sign in to pay ahead, follow your order and keep your receipts.
+          </AppText>
+        )}
       </View>
 
       {status === 'expired' && (
         <Notice
           tone="warning"
-          message="Your session has ended. Sign in again to pick up where you left off."
+          message="Your session has ended. Sign in again to continue."
         />
       )}
 

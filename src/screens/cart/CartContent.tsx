@@ -89,7 +89,7 @@ export default function CartContent({ cart }: { cart: CartSummary }) {
         <TextField
           multiline
           label="Order note"
-          placeholder="Anything the kitchen should know?"
+          placeholder="Anything to tell the kitchen?"
           maxLength={MAX_ORDER_NOTE_LENGTH}
           value={cart.note}
           onChangeText={setCartNote}

@@ -16,6 +16,7 @@ interface CheckoutFooterProps {
   restaurant: Restaurant;
   totalCents: number;
   choice: PaymentChoice | undefined;
+  isLoadingChoices: boolean;
   disabled: boolean;
   onChangeMethod(): void;
   onPay(): void;
@@ -25,6 +26,7 @@ export default function CheckoutFooter({
   restaurant,
   totalCents,
   choice,
+  isLoadingChoices,
   disabled,
   onChangeMethod,
   onPay,
@@ -56,6 +58,7 @@ export default function CheckoutFooter({
         <Button
           label={isFree ? 'Place order' : `Pay ${formatCents(totalCents)}`}
           disabled={disabled || (!choice && !isFree)}
+          loading={isLoadingChoices && !isFree}
           onPress={onPay}
           style={styles.payButton}
         />

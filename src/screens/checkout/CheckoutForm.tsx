@@ -90,6 +90,7 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
           restaurant={restaurant}
           totalCents={totals.totalCents}
           choice={selection.selectedChoice}
+          isLoadingChoices={optionsQuery.isLoading}
           disabled={isOffline || problems.length > 0}
           onChangeMethod={actions.openMethodSheet}
           onPay={checkout.placeOrder}

@@ -67,30 +67,36 @@ export default function PickupTimeForm({
         />
       }
       footer={
-        <ScreenFooter>
-          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-          {selectedSlot !== null && isTooLate(selectedSlot) && (
-            <Notice
-              tone="warning"
-              message="This time is too late for your flight."
-            />
-          )}
-          {selectedSlot === null ? (
-            <Button disabled label="Choose a time" />
-          ) : (
-            <>
-              <AppText role="status" variant="label" align="center">
-                {formatDayAndTime(selectedSlot, timezone)}
-              </AppText>
-              <Button
-                label="Confirm pickup time"
-                loading={isSaving}
-                disabled={isDisabled}
-                onPress={() => onConfirm(new Date(selectedSlot).toISOString())}
+        slots.length > 0 && (
+          <ScreenFooter>
+            {errorMessage ? (
+              <Notice tone="error" message={errorMessage} />
+            ) : null}
+            {selectedSlot !== null && isTooLate(selectedSlot) && (
+              <Notice
+                tone="warning"
+                message="This time is too late for your flight."
               />
-            </>
-          )}
-        </ScreenFooter>
+            )}
+            {selectedSlot === null ? (
+              <Button disabled label="Choose a time" />
+            ) : (
+              <>
+                <AppText role="status" variant="label" align="center">
+                  {formatDayAndTime(selectedSlot, timezone)}
+                </AppText>
+                <Button
+                  label="Confirm pickup time"
+                  loading={isSaving}
+                  disabled={isDisabled}
+                  onPress={() =>
+                    onConfirm(new Date(selectedSlot).toISOString())
+                  }
+                />
+              </>
+            )}
+          </ScreenFooter>
+        )
       }
     >
       <SlotPicker

@@ -49,7 +49,7 @@ function SlotButton({
         <AppText
           align="center"
           variant="caption"
-          color={isSelected ? 'onFill' : 'errorText'}
+          color={isSelected ? 'onFill' : 'secondary'}
         >
           Too late
         </AppText>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.section,
     backgroundColor: colors.surface,
   },
-  tooLate: { borderColor: colors.errorTint, backgroundColor: colors.errorTint },
+  tooLate: { borderColor: colors.divider, backgroundColor: colors.divider },
   selected: {
     borderColor: colors.brandFill,
     backgroundColor: colors.brandFill,

@@ -8,6 +8,7 @@ import ChipRow from '../../components/ChipRow';
 import EmptyState from '../../components/EmptyState';
 import { useNow } from '../../connection/serverClock';
 import { useServices } from '../../context/ServicesContext';
+import { returnToHome } from '../../navigation/navigationRef';
 import { colors, spacing } from '../../theme';
 import SlotButton from './SlotButton';
 import {
@@ -50,6 +51,7 @@ export default function SlotPicker({
         icon="calendar-outline"
         title="No pickup times"
         message={`This restaurant has no open times in the next ${MAX_DAYS_AHEAD} days.`}
+        action={{ label: 'Browse restaurants', onPress: returnToHome }}
       />
     );
   }
