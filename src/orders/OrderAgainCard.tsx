@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -48,11 +48,7 @@ function describeNextPickup(
     : 'Choose a pickup time';
 }
 
-export default function OrderAgainCard({
-  order,
-  restaurant,
-  style,
-}: OrderAgainCardProps) {
+function OrderAgainCard({ order, restaurant, style }: OrderAgainCardProps) {
   const now = useNow();
   const reorder = useReorder('Checkout');
   const pickup = useMemo(
@@ -91,6 +87,8 @@ export default function OrderAgainCard({
     </Touchable>
   );
 }
+
+export default memo(OrderAgainCard);
 
 const styles = StyleSheet.create({
   card: {

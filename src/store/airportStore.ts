@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Airport } from '../../core/api/airports';
 import { createPersistedStore } from '../storage/persistedStore';
 import { updateFilters } from './filterStore';
@@ -12,8 +13,12 @@ export const useAirportStore = createPersistedStore<AirportState>(
 );
 
 export function selectAirport(airport: Airport | null): void {
-  if (airport?.id !== useAirportStore.getState().airport?.id) {
+  const previousAirport = useAirportStore.getState().airport;
+  if (airport?.id !== previousAirport?.id) {
     updateFilters({ terminal: null });
   }
-  useAirportStore.setState({ airport });
+  // An equal record keeps its identity, or Home would render twice at launch.
+  useAirportStore.setState({
+    airport: replaceEqualDeep(previousAirport, airport),
+  });
 }

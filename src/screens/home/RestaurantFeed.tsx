@@ -27,6 +27,9 @@ import HomeBanner from './HomeBanner';
 import HomeFilters from './HomeFilters';
 import SearchBar from './SearchBar';
 
+// Often only one card fits below the header, and FlashList would render two before its first paint.
+const LIST_OVERRIDES = { initialDrawBatchSize: 1 };
+
 function renderRestaurant({ item }: { item: Restaurant }) {
   return <RestaurantCard restaurant={item} style={styles.card} />;
 }
@@ -91,6 +94,7 @@ function RestaurantFeed({ airport }: { airport: Airport }) {
         }
         keyExtractor={restaurant => restaurant.id}
         renderItem={renderRestaurant}
+        overrideProps={LIST_OVERRIDES}
         refreshControl={refreshControl}
         onScroll={event =>
           setIsBannerHidden(

@@ -68,6 +68,20 @@ function RequirementBadge({
   );
 }
 
+const GroupHeader = memo(
+  ({ group, isValid }: { group: ModifierGroup; isValid: boolean }) => (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" aria-level={2} variant="subheading">
+          {group.name}
+        </AppText>
+        <AppText color="secondary">{describeSelectionRule(group)}</AppText>
+      </View>
+      <RequirementBadge isRequired={group.required} isValid={isValid} />
+    </View>
+  ),
+);
+
 export default function ModifierGroupField({
   group,
   optionIds,
@@ -78,18 +92,10 @@ export default function ModifierGroupField({
 
   return (
     <View style={styles.group}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="subheading">
-            {group.name}
-          </AppText>
-          <AppText color="secondary">{describeSelectionRule(group)}</AppText>
-        </View>
-        <RequirementBadge
-          isRequired={group.required}
-          isValid={isSelectionCountValid(group, selectedCount)}
-        />
-      </View>
+      <GroupHeader
+        group={group}
+        isValid={isSelectionCountValid(group, selectedCount)}
+      />
       <View
         role={isRadioGroup(group) ? 'radiogroup' : 'group'}
         aria-label={group.name}
