@@ -1,12 +1,15 @@
 import type { Logger } from 'pino';
+import type { SessionUserFinder } from './auth/sessions';
 import type { Catalog } from './catalog/catalog';
 import type { Clock } from './clock';
+import type { BatchedWriter } from './database/batchedWrites';
 import type { Database } from './database/database';
 import type { EventBus } from './events/eventBus';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 import type { CheckoutHistoryReader } from './orders/checkoutLimits';
-import type { OrderUpdater } from './orders/orderUpdates';
+import type { OrderInsert } from './orders/orderInserts';
+import type { OrderUpdate } from './orders/orderUpdates';
 import type { PaymentProcessor } from './payments/processor';
 import type { Settings } from './settings';
 
@@ -24,6 +27,8 @@ export interface ServerContext extends ServerDependencies {
   jobs: JobQueue;
   mailer: Mailer;
   catalog: Catalog;
+  findSessionUser: SessionUserFinder;
   readCheckoutHistory: CheckoutHistoryReader;
-  updateOrder: OrderUpdater;
+  insertOrderRows: BatchedWriter<OrderInsert>;
+  updateOrder: BatchedWriter<OrderUpdate>;
 }

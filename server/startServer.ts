@@ -1,5 +1,7 @@
+import { createSessionUserFinder } from './auth/sessions';
 import { createCatalog } from './catalog/catalog';
 import type { ServerContext, ServerDependencies } from './context';
+import { createBatchedWriter } from './database/batchedWrites';
 import { createDatabase, createPool } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createEventBus } from './events/eventBus';
@@ -9,7 +11,8 @@ import { createMailer } from './mail/mailer';
 import { SEND_MAIL_JOB } from './mail/sendMailJob';
 import { SERVER_MODULES, type ServerModule } from './modules';
 import { createCheckoutHistoryReader } from './orders/checkoutLimits';
-import { createOrderUpdater } from './orders/orderUpdates';
+import { applyOrderInserts } from './orders/orderInserts';
+import { applyOrderUpdates } from './orders/orderUpdates';
 
 const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 50;
 
@@ -50,8 +53,10 @@ export async function startServer(
     jobs,
     mailer,
     catalog: createCatalog(db, events),
+    findSessionUser: createSessionUserFinder(db, clock),
     readCheckoutHistory: createCheckoutHistoryReader(db, clock),
-    updateOrder: createOrderUpdater(db),
+    insertOrderRows: createBatchedWriter(db, applyOrderInserts),
+    updateOrder: createBatchedWriter(db, applyOrderUpdates),
   };
 
   const app = await createHttpApp(context);

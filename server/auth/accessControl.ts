@@ -4,9 +4,8 @@ import { idParamsSchema } from '../../core/api/common';
 import type { StaffRole } from '../../core/api/staff';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
-import { HttpError } from '../http/httpError';
+import { createUnauthorizedError, HttpError } from '../http/httpError';
 import { findStaffRole, hasRole } from '../staff/staffRoles';
-import { findSessionUser } from './sessions';
 
 /**
  * Every route declares one as `config.access`.
@@ -35,7 +34,7 @@ export function getBearerToken(request: FastifyRequest): string {
 
 export function requireUser(request: FastifyRequest): User {
   if (!request.user) {
-    throw new HttpError(401, 'unauthorized', 'Sign in to continue.');
+    throw createUnauthorizedError();
   }
   return request.user;
 }
@@ -63,7 +62,7 @@ async function findTargetRestaurantId(
 }
 
 async function authorizeRequest(
-  { db, clock }: ServerContext,
+  { db, findSessionUser }: ServerContext,
   request: FastifyRequest,
   access: Exclude<AccessRule, 'public'>,
 ): Promise<void> {
@@ -71,7 +70,7 @@ async function authorizeRequest(
   if (!token && access === 'optional_user') {
     return;
   }
-  request.user = token ? await findSessionUser(db, token, clock.now()) : null;
+  request.user = token ? await findSessionUser(token) : null;
   const user = requireUser(request);
   if (access === 'optional_user' || access === 'user') {
     return;

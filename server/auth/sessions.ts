@@ -2,12 +2,18 @@ import { createHash, randomBytes } from 'node:crypto';
 import { type User, userSchema } from '../../core/api/account';
 import { DAY_MS } from '../../core/time';
 import { mapUserRow } from '../account/users';
+import { createBatchQueue } from '../batchQueue';
+import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { executePrepared } from '../database/preparedStatements';
+import {
+  buildAnyOperand,
+  executePrepared,
+} from '../database/preparedStatements';
 import { publishEvent } from '../events/eventBus';
 import { ACCESS_REVOKED_CHANNEL } from './accessEvents';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const MAX_BATCH_SIZE = 100;
 const USER_COLUMNS = userSchema
   .keyof()
   .options.map(field => `users.${field}` as const);
@@ -34,19 +40,42 @@ export async function createSession(
   return token;
 }
 
-export async function findSessionUser(
+/** Returns the users of the unexpired sessions, by token hash in hexadecimal. */
+async function loadSessionUsers(
   db: Database,
-  token: string,
+  tokenHashes: Buffer[],
   now: number,
-): Promise<User | null> {
+): Promise<Map<string, User>> {
   const query = db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(USER_COLUMNS)
-    .where('tokenHash', '=', hashToken(token))
+    .select(['tokenHash', ...USER_COLUMNS])
+    .where('tokenHash', '=', buildAnyOperand(tokenHashes, 'bytea'))
     .where('expiresAt', '>', new Date(now));
-  const [row] = await executePrepared(db, query);
-  return row ? mapUserRow(row) : null;
+  const rows = await executePrepared(db, query);
+  return new Map(
+    rows.map(({ tokenHash, ...row }) => [
+      tokenHash.toString('hex'),
+      mapUserRow(row),
+    ]),
+  );
+}
+
+export type SessionUserFinder = (token: string) => Promise<User | null>;
+
+/** Concurrent requests share one query. It starts after each of them arrived, so it sees every earlier revocation. */
+export function createSessionUserFinder(
+  db: Database,
+  clock: Clock,
+): SessionUserFinder {
+  const enqueueHash = createBatchQueue(MAX_BATCH_SIZE, (hashes: Buffer[]) =>
+    loadSessionUsers(db, hashes, clock.now()),
+  );
+  return async token => {
+    const tokenHash = hashToken(token);
+    const usersByHash = await enqueueHash(tokenHash);
+    return usersByHash.get(tokenHash.toString('hex')) ?? null;
+  };
 }
 
 export async function revokeSession(

@@ -6,7 +6,10 @@ import {
   IMAGE_PATH_PREFIX,
 } from '../../core/imageUrls';
 import type { Database } from '../database/database';
-import { executePrepared } from '../database/preparedStatements';
+import {
+  buildAnyOperand,
+  executePrepared,
+} from '../database/preparedStatements';
 import { createNotFoundError } from '../http/httpError';
 import { getRestaurant } from './restaurants';
 
@@ -96,7 +99,7 @@ export async function findItemsWithRestaurantVersion(
   const query = selectMenuItems(db)
     .innerJoin('restaurants', 'restaurants.id', 'menuItems.restaurantId')
     .select('restaurants.version')
-    .where(eb => eb('menuItems.id', '=', eb.fn.any(eb.val(itemIds))));
+    .where('menuItems.id', '=', buildAnyOperand(itemIds, 'uuid'));
   const rows = await executePrepared(db, query);
   return rows.map(({ version, ...row }) => ({
     item: mapItemRow(row),

@@ -22,3 +22,8 @@ export function isDatabaseUnavailableError(error: {
 export function isDataException(error: unknown): boolean {
   return error instanceof DatabaseError && /^22/.test(error.code ?? '');
 }
+
+/** SQLSTATE classes 22, 23 and 40: a value, a constraint or a deadlock rolled the statement back, and one row may be the cause. */
+export function isRowSpecificError(error: unknown): boolean {
+  return error instanceof DatabaseError && /^(22|23|40)/.test(error.code ?? '');
+}

@@ -23,17 +23,13 @@ export function buildJsonRow(fields: object): JsonRow {
   return row;
 }
 
-/** Every column that `rows` name. The names are not escaped, so they must not come from a request. */
+/** Every column that `rows` name, sorted. The names are not escaped, so they must not come from a request. */
 export function buildColumnList(rows: JsonRow[]) {
-  return sql.raw([...new Set(rows.flatMap(Object.keys))].join());
-}
-
-export function buildJsonInsert(table: string, fields: object) {
-  const row = buildJsonRow(fields);
-  const columns = buildColumnList([row]);
-  return sql`
-    INSERT INTO ${sql.table(table)} (${columns}) SELECT ${columns}
-    FROM jsonb_populate_record(NULL::${sql.table(table)}, ${JSON.stringify(
-    row,
-  )})`;
+  const columnNames = new Set<string>();
+  for (const row of rows) {
+    for (const columnName of Object.keys(row)) {
+      columnNames.add(columnName);
+    }
+  }
+  return sql.raw([...columnNames].sort().join());
 }

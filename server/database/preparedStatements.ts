@@ -1,9 +1,10 @@
-import type {
-  CompiledQuery,
-  PostgresCursor,
-  PostgresPool,
-  PostgresPoolClient,
-  PostgresQueryResult,
+import {
+  type CompiledQuery,
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  sql,
 } from 'kysely';
 import type { Pool, PoolClient } from 'pg';
 import type { Database } from './database';
@@ -52,4 +53,13 @@ export async function executePrepared<Row>(
     statementNamesBySql.set(compiledQuery.sql, name);
   }
   return (await db.executeQuery(compiledQuery)).rows;
+}
+
+/** `ANY(values)` for a prepared statement. The subquery hides the array's length, or PostgreSQL would plan each short array anew. */
+export function buildAnyOperand<Value>(
+  values: readonly Value[],
+  elementType: 'uuid' | 'bytea',
+) {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql<Value>`ANY(ARRAY(SELECT unnest(${values}::${arrayType})))`;
 }

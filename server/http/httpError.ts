@@ -12,6 +12,10 @@ export class HttpError extends Error {
   }
 }
 
+export function createUnauthorizedError(): HttpError {
+  return new HttpError(401, 'unauthorized', 'Sign in to continue.');
+}
+
 export function createNotFoundError(resourceName: string): HttpError {
   return new HttpError(
     404,

@@ -5,13 +5,13 @@ import type { Logger } from 'pino';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import type { Clock } from '../clock';
 import { createDatabase, type Database } from '../database/database';
+import { executePrepared } from '../database/preparedStatements';
+import { buildJobInsert, type JobRow } from './jobRows';
 import { runWorker } from './runWorker';
 
 const MAINTENANCE_INTERVAL_SECONDS = 10;
 /** With exponential backoff from one second, about two days. */
 const MAX_RETRIES = 17;
-// Above MAX_RETRIES, so that pg-boss never discards a job before its failure is recorded.
-const QUEUE_RETRY_LIMIT = 1_000;
 
 /** Names a queue and carries its payload type. */
 export interface JobType<Payload extends object> {
@@ -71,28 +71,21 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
     await boss.deleteJob(job.name, job.id);
   }
 
-  /** pg-boss's SQL interface, so that a job can be part of a larger statement. `runAt` is a time on the server's clock. */
-  function buildInsert<Payload extends object>(
+  /** `runAt` is a time on the server's clock. */
+  function buildJobRow<Payload extends object>(
     type: JobType<Payload>,
     payload: Payload,
     runAt: number,
-  ) {
+  ): JobRow {
     if (!workers.has(type.name)) {
       throw new Error(`No handler is registered for job type "${type.name}"`);
     }
     const delayMs = Math.max(0, runAt - clock.now());
-    return sql`
-      INSERT INTO pgboss.job (
-        name, data, start_after, retry_limit, retry_delay, retry_backoff, expire_in, keep_until
-      ) VALUES (
-        ${type.name}, ${JSON.stringify(payload)},
-        now() + ${delayMs} * interval '1 millisecond',
-        ${QUEUE_RETRY_LIMIT}, 1, true, interval '1 minute', now() + interval '1 year'
-      )`;
+    return { name: type.name, data: payload, delayMs };
   }
 
   return {
-    buildInsert,
+    buildJobRow,
 
     /**
      * A job runs at least once, so `handler` must be idempotent. Throwing retries
@@ -130,7 +123,11 @@ export function createJobQueue(pool: Pool, clock: Clock, logger: Logger) {
       payload: Payload,
       runAt = clock.now(),
     ): Promise<void> {
-      await buildInsert(type, payload, runAt).execute(transaction);
+      const jobJson = JSON.stringify(buildJobRow(type, payload, runAt));
+      await executePrepared(
+        transaction,
+        buildJobInsert(sql`SELECT ${jobJson}::jsonb`),
+      );
     },
 
     async start(): Promise<void> {

@@ -9,7 +9,6 @@ import {
   type LiveSubscribeMessage,
 } from '../../core/api/live';
 import { MINUTE_MS } from '../../core/time';
-import { findSessionUser } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { findStaffRole } from '../staff/staffRoles';
 import type { Subscriber, SubscriberIndex } from './subscriberIndex';
@@ -46,12 +45,12 @@ function sendMessage(socket: WebSocket, message: LiveServerMessage): void {
 
 /** Returns the user's id, or closes `socket` and returns null. */
 async function authorizeSocket(
-  { db, clock, logger }: ServerContext,
+  { db, logger, findSessionUser }: ServerContext,
   socket: WebSocket,
   { token, restaurantId }: LiveSubscribeMessage,
 ): Promise<string | null> {
   try {
-    const user = await findSessionUser(db, token, clock.now());
+    const user = await findSessionUser(token);
     if (!user) {
       socket.close(LIVE_CLOSE_UNAUTHORIZED, 'The session is not valid');
     } else if (

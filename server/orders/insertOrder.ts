@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import type { User } from '../../core/api/account';
 import { orderRestaurantSchema } from '../../core/api/orders';
 import {
@@ -10,10 +9,9 @@ import {
 import { TAX_RATE_SCALE } from '../../core/pricing';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
-import { buildJsonInsert } from '../database/jsonRows';
-import { executePrepared } from '../database/preparedStatements';
+import { buildJsonRow } from '../database/jsonRows';
 import { publishEvent } from '../events/eventBus';
-import type { JobQueue } from '../jobs/jobQueue';
+import { createUnauthorizedError } from '../http/httpError';
 import type { PaymentSource } from '../payments/processor';
 import { buildLeaseFields } from '../payments/settleOrder';
 import { SETTLE_ORDER_JOB } from '../payments/settleOrderJob';
@@ -111,29 +109,31 @@ function buildPaymentRow(
   };
 }
 
-/** Inserts the order, its payment and its jobs in one statement. */
-async function insertRows(
-  db: Database,
-  jobs: JobQueue,
-  { order, payment }: OrderRecord,
-): Promise<void> {
-  const buildJobInsert = (dueAt: number) =>
-    jobs.buildInsert(SETTLE_ORDER_JOB, { orderId: order.id, dueAt }, dueAt);
+function listSettlementTimes(order: OrderRow): number[] {
   const deadlineAt = order.acceptDeadlineAt.getTime();
   // The deadline job also recovers from a crash while authorizing, so a distant deadline needs an earlier job too.
   const recoveryAt = order.createdAt.getTime() + ACCEPT_TIMEOUT_MS;
-  const recoveryJob =
-    recoveryAt < deadlineAt
-      ? sql`, recovery_job AS (${buildJobInsert(recoveryAt)})`
-      : sql``;
-  await executePrepared(
-    db,
-    sql`
-      WITH inserted_order AS (${buildJsonInsert('orders', order)}),
-        inserted_payment AS (${buildJsonInsert('payments', payment)})
-        ${recoveryJob}
-      ${buildJobInsert(deadlineAt)}`,
-  );
+  return recoveryAt < deadlineAt ? [recoveryAt, deadlineAt] : [deadlineAt];
+}
+
+async function insertRows(
+  { jobs, insertOrderRows }: ServerContext,
+  db: Database,
+  userId: string,
+  { order, payment }: OrderRecord,
+): Promise<void> {
+  const isInserted = await insertOrderRows(db, {
+    userId,
+    orderColumns: buildJsonRow(order),
+    paymentColumns: buildJsonRow(payment),
+    jobRows: listSettlementTimes(order).map(dueAt =>
+      jobs.buildJobRow(SETTLE_ORDER_JOB, { orderId: order.id, dueAt }, dueAt),
+    ),
+  });
+  // The account was deleted during the checkout.
+  if (!isInserted) {
+    throw createUnauthorizedError();
+  }
 }
 
 /**
@@ -141,11 +141,12 @@ async function insertRows(
  * caller) and its deadline job. With no `source`, the order is placed at once.
  */
 export async function insertOrder(
-  { db, jobs, clock }: ServerContext,
+  context: ServerContext,
   checkout: Checkout,
   quote: OrderQuote,
   source: PaymentSource | null,
 ): Promise<OrderRecord> {
+  const { db, clock } = context;
   const pendingOrder = buildOrderRow(checkout, quote);
   const order = source
     ? pendingOrder
@@ -160,12 +161,12 @@ export async function insertOrder(
 
   // A single statement is atomic without the two round trips of a transaction.
   if (quote.restaurant.slotOrderLimit === null && order.status === 'pending') {
-    await insertRows(db, jobs, record);
+    await insertRows(context, db, checkout.user.id, record);
     return record;
   }
   await db.transaction().execute(async transaction => {
     await reserveSlot(transaction, quote.restaurant, order);
-    await insertRows(transaction, jobs, record);
+    await insertRows(context, transaction, checkout.user.id, record);
     if (order.status === 'placed') {
       const event = buildOrderChangedEvent(order);
       await publishEvent(transaction, ORDER_CHANGED_CHANNEL, event);

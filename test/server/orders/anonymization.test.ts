@@ -3,6 +3,7 @@ import { placeOrder, setOrderStatus, submitOrder } from '../../support/orders';
 import { waitUntil } from '../../support/waitUntil';
 import {
   crew,
+  expectError,
   interceptProcessor,
   item,
   listLedgerStates,
@@ -77,6 +78,19 @@ test('a refund still owed goes through', async () => {
   await waitUntil(async () => !(await listLedgerStates()).includes('captured'));
 
   expect(await listLedgerStates()).toEqual(['refunded']);
+});
+
+test('a deletion before the checkout is stored refuses the order', async () => {
+  const { verifyApproval } = server.paymentProcessor;
+  jest
+    .spyOn(server.paymentProcessor, 'verifyApproval')
+    .mockImplementation(async (payment, token) => {
+      await traveler.delete('/account');
+      return verifyApproval(payment, token);
+    });
+
+  expectError(await submitOrder(traveler, item), 401, 'unauthorized');
+  expect(await listStoredOrders()).toEqual([]);
 });
 
 describe('a deletion during authorization', () => {
