@@ -7,17 +7,13 @@ import { insertAirport, insertRestaurant } from '../../support/fixtures';
 import { createManagedRestaurant } from '../../support/menuFixtures';
 import { startTestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
+import {
+  restaurant,
+  server,
+  setUpMenuTests,
+} from '../menuEditor/menuTestContext';
 
-let server;
-let restaurant;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  restaurant = await createManagedRestaurant(server);
-});
+setUpMenuTests();
 
 afterEach(() => jest.restoreAllMocks());
 

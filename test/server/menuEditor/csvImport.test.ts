@@ -5,21 +5,12 @@ import {
   createManagedRestaurant,
   SIZE_GROUP,
 } from '../../support/menuFixtures';
-import { startTestServer } from '../../support/testServer';
+import { restaurant, server, setUpMenuTests } from './menuTestContext';
 
 const MENU_CSV =
   'category,name,price\nDrinks,Tea,2.30\nBakery,Bun,3\ndrinks,Coffee,4';
 
-let server;
-let restaurant;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  restaurant = await createManagedRestaurant(server);
-});
+setUpMenuTests();
 
 describe('import', () => {
   test("adds the items in the file's order, grouped by category", async () => {

@@ -2,23 +2,11 @@ import {
   createSignedInStaff,
   createSignedInUser,
 } from '../../support/fixtures';
-import {
-  createManagedRestaurant,
-  SIZE_GROUP,
-} from '../../support/menuFixtures';
+import { SIZE_GROUP } from '../../support/menuFixtures';
 import { placeOrder } from '../../support/orders';
-import { startTestServer } from '../../support/testServer';
+import { restaurant, server, setUpMenuTests } from './menuTestContext';
 
-let server;
-let restaurant;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  restaurant = await createManagedRestaurant(server);
-});
+setUpMenuTests();
 
 function patchItem(item, changes, staff = restaurant.manager) {
   return staff.patch(`/partner/items/${item.id}`, changes);

@@ -1,17 +1,7 @@
 import { createSignedInStaff } from '../../support/fixtures';
-import { createManagedRestaurant } from '../../support/menuFixtures';
-import { startTestServer } from '../../support/testServer';
+import { restaurant, server, setUpMenuTests } from './menuTestContext';
 
-let server;
-let restaurant;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  restaurant = await createManagedRestaurant(server);
-});
+setUpMenuTests();
 
 async function saveSettings(changes) {
   await restaurant.manager.patch(restaurant.path, changes);
