@@ -62,18 +62,26 @@ export async function createImageVariants(
   }
   assertDimensions(autoOrient.width, autoOrient.height);
 
-  const variants: ImageVariant[] = [];
-  for (const maxWidth of IMAGE_WIDTHS) {
-    const bytes = await sharp(upload, { autoOrient: true, failOn: 'error' })
-      .resize({ width: maxWidth, withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .webp({ quality: 84 })
-      .toBuffer()
-      .catch(throwUnreadableImage);
-    variants.push({ maxWidth, bytes });
-    if (maxWidth >= autoOrient.width) {
-      break;
-    }
-  }
-  return variants;
+  // Decoded once, so that the widths can be encoded in parallel from a small bitmap.
+  const { data: pixels, info } = await sharp(upload, {
+    autoOrient: true,
+    failOn: 'error',
+  })
+    .resize({ width: Math.max(...IMAGE_WIDTHS), withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwUnreadableImage);
+  const { width, height, channels } = info;
+  const variantCount =
+    IMAGE_WIDTHS.findIndex(maxWidth => maxWidth >= width) + 1;
+  return Promise.all(
+    IMAGE_WIDTHS.slice(0, variantCount).map(async maxWidth => ({
+      maxWidth,
+      bytes: await sharp(pixels, { raw: { width, height, channels } })
+        .resize({ width: maxWidth, withoutEnlargement: true })
+        .webp({ quality: 84 })
+        .toBuffer(),
+    })),
+  );
 }

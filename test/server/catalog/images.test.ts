@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '../../../core/api/images';
-import {
-  createBlankPicture,
-  createManagedRestaurant,
-} from '../../support/menuFixtures';
+import { createBlankPicture } from '../../support/menuFixtures';
 import { announceUpload } from '../../support/announceUpload';
-import { startTestServer } from '../../support/testServer';
+import {
+  restaurant,
+  server,
+  setUpMenuTests,
+} from '../menuEditor/menuTestContext';
 
-let server;
-let restaurant;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  restaurant = await createManagedRestaurant(server);
-});
+setUpMenuTests();
 
 async function uploadPicture(picture = createBlankPicture(1200, 800).png()) {
   return (await restaurant.uploadImage(await picture.toBuffer())).body.imageUrl;
@@ -47,6 +39,16 @@ test('a rotated phone photo is stored upright', async () => {
     createBlankPicture(400, 200).jpeg().withMetadata({ orientation: 6 }),
   );
   expect(await readMetadata(url)).toMatchObject({ width: 200, height: 400 });
+});
+
+test('a transparent area becomes white', async () => {
+  const url = await uploadPicture(
+    createBlankPicture(400, 200).ensureAlpha(0).png(),
+  );
+  const pixels = await sharp((await server.guest.get(url)).body)
+    .raw()
+    .toBuffer();
+  expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
 });
 
 test('EXIF data is removed', async () => {
