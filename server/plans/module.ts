@@ -21,10 +21,10 @@ import type { HttpApp } from '../http/httpApp';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
 import {
   getOverlayPng,
-  getUploadedPlan,
-  publishPlan,
-  removePlan,
-} from './planStore';
+  RENDER_OVERLAYS_JOB,
+  renderMissingOverlays,
+} from './planOverlays';
+import { getUploadedPlan, publishPlan, removePlan } from './planStore';
 
 const MAX_CACHED_PLAN_BYTES = 4 * 1024 * 1024;
 
@@ -85,8 +85,12 @@ function registerPublicRoutes(app: HttpApp, db: Database): void {
 
 export async function registerPlansModule(
   app: HttpApp,
-  { db }: ServerContext,
+  context: ServerContext,
 ): Promise<void> {
+  const { db, jobs } = context;
+  jobs.registerHandler(RENDER_OVERLAYS_JOB, ({ version }) =>
+    renderMissingOverlays(db, version),
+  );
   registerPublicRoutes(app, db);
 
   await registerFileUploadRoutes(app, scope => {
@@ -107,7 +111,7 @@ export async function registerPlansModule(
         const airport = await getAirport(db, request.params.id);
         return {
           version: await publishPlan(
-            db,
+            context,
             requireUser(request).id,
             airport,
             request.body.toString(),

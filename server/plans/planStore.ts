@@ -3,9 +3,10 @@ import type { UploadedPlan } from '../../core/api/plans';
 import { parseAirportPlan } from '../../core/plans/parsePlan';
 import { formatCount } from '../../core/text';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
+import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { createNotFoundError, HttpError } from '../http/httpError';
-import { rasterizeLevel } from './rasterizeLevel';
+import { RENDER_OVERLAYS_JOB } from './planOverlays';
 
 export function getUploadedPlan(
   db: Database,
@@ -16,23 +17,6 @@ export function getUploadedPlan(
     .select(['version', 'plan'])
     .where('airportId', '=', airportId)
     .executeTakeFirstOrThrow(() => createNotFoundError('plan'));
-}
-
-export async function getOverlayPng(
-  db: Database,
-  airportId: string,
-  version: number,
-  level: number,
-): Promise<Buffer> {
-  const { png } = await db
-    .selectFrom('planOverlays')
-    .innerJoin('airportPlans', 'version', 'planVersion')
-    .select('png')
-    .where('airportId', '=', airportId)
-    .where('version', '=', version)
-    .where('level', '=', level)
-    .executeTakeFirstOrThrow(() => createNotFoundError('floor plan'));
-  return png;
 }
 
 /** Updates the airport first, so that its row lock orders concurrent changes. Returns whether there was a plan. */
@@ -54,7 +38,7 @@ async function clearPlan(
 
 /** Replaces the airport's plan with the GeoJSON in `source`, turns its map on and returns the new version. */
 export async function publishPlan(
-  db: Database,
+  { db, jobs }: ServerContext,
   actorUserId: string,
   airport: Airport,
   source: string,
@@ -64,11 +48,6 @@ export async function publishPlan(
     throw new HttpError(422, 'invalid_plan', result.problems.join(' '));
   }
   const { plan } = result;
-  const overlays: { level: number; png: Buffer }[] = [];
-  // One level at a time, as each takes tens of megabytes while it is drawn.
-  for (const { level } of plan.levels) {
-    overlays.push({ level, png: await rasterizeLevel(plan, level) });
-  }
 
   return db.transaction().execute(async transaction => {
     await clearPlan(transaction, airport.id);
@@ -77,10 +56,7 @@ export async function publishPlan(
       .values({ airportId: airport.id, source, plan: JSON.stringify(plan) })
       .returning('version')
       .executeTakeFirstOrThrow();
-    await transaction
-      .insertInto('planOverlays')
-      .values(overlays.map(overlay => ({ ...overlay, planVersion: version })))
-      .execute();
+    await jobs.enqueue(transaction, RENDER_OVERLAYS_JOB, { version });
     await transaction
       .updateTable('airports')
       .set({ planVersion: version, indoorMapAvailable: true })

@@ -10,6 +10,7 @@ import {
   PAYMENT_STATE_LABELS,
 } from '../../core/paymentSummary';
 import { formatDateTime } from '../../core/time';
+import { createSerialQueue } from '../serialQueue';
 import {
   CONTENT_WIDTH,
   createPdf,
@@ -208,13 +209,9 @@ export async function renderReceiptPdf(
   return buffer(pdf);
 }
 
-let previousRender: Promise<unknown> = Promise.resolve();
+const enqueueRender = createSerialQueue();
 
 /** For jobs. Rendering is CPU-bound, so it runs one receipt at a time and pauses for requests. */
 export function renderReceiptPdfInBackground(order: Order): Promise<Buffer> {
-  const render = previousRender.then(() =>
-    renderReceiptPdf(order, BACKGROUND_PAUSE_MS),
-  );
-  previousRender = Promise.allSettled([render]);
-  return render;
+  return enqueueRender(() => renderReceiptPdf(order, BACKGROUND_PAUSE_MS));
 }

@@ -13,6 +13,7 @@ import {
   getCoordinates,
 } from '../support/planFixtures';
 import { startTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 const GEOJSON = buildGeoJson([
   buildRectangle('hall', [0, 0], [100, 40], { zone: 'after_security' }),
@@ -83,6 +84,33 @@ test("an overlay stretched over the plan's bounds puts a wall at its coordinates
   expect(getColorAt([99, 39])).toBe(planColors.zones.after_security.fill);
   expect(getColorAt([103, 39])).toBe(planColors.ground);
   expect(getColorAt([99, 43])).toBe(planColors.ground);
+});
+
+test('a job renders every level without a request for it', async () => {
+  await uploadPlan();
+  const overlays = await waitUntil(async () => {
+    const rows = await server.db
+      .selectFrom('planOverlays')
+      .select('level')
+      .orderBy('level')
+      .execute();
+    return rows.length > 0 && rows;
+  });
+  expect(overlays).toEqual([{ level: 1 }, { level: 2 }]);
+});
+
+test('an overlay is served although its job has not run', async () => {
+  const enqueueJob = jest
+    .spyOn(server.context.jobs, 'enqueue')
+    .mockResolvedValue(undefined);
+  const { version } = (await uploadPlan()).body;
+  enqueueJob.mockRestore();
+  expect((await getOverlay(version, 2)).status).toBe(200);
+});
+
+test('a level that the plan lacks has no overlay', async () => {
+  const { version } = (await uploadPlan()).body;
+  expect((await getOverlay(version, 3)).status).toBe(404);
 });
 
 test('a second upload replaces the first', async () => {
