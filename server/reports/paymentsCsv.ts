@@ -1,13 +1,15 @@
+import { sql } from 'kysely';
 import type { Restaurant } from '../../core/api/restaurants';
 import { formatDecimalAmount } from '../../core/money';
 import { PAYMENT_TYPE_LABELS } from '../../core/paymentSummary';
 import { convertToWallTime } from '../../core/time';
 import type { Database } from '../database/database';
-import { selectLedgerEntries } from './ledgerEntries';
+import { countAcceptedOrders, selectLedgerEntries } from './ledgerEntries';
 import { type ReportPeriod, splitPeriod, type TimeRange } from './reportPeriod';
-import { buildSalesReport } from './salesReport';
 
 const ORDERS_PER_BATCH = 1_000;
+// The predicate of the index payments_report_charged. Among ledger entries, only a zero total fails it.
+const IS_CHARGED = sql<boolean>`(capture_id IS NOT NULL OR state = 'refunded')`;
 
 export const PAYMENTS_CSV_HEADER = [
   'Date',
@@ -34,19 +36,20 @@ async function listCsvRows(
 ): Promise<(string | null)[][]> {
   const entries = await db
     .selectFrom(selectLedgerEntries(restaurant.id, timeRange).as('entries'))
-    .innerJoin('orders', 'orders.id', 'entries.orderId')
-    .innerJoin('payments', 'payments.orderId', 'entries.orderId')
+    .leftJoin('payments', join =>
+      join.onRef('payments.orderId', '=', 'entries.orderId').on(IS_CHARGED),
+    )
     .select([
       'kind',
       'occurredAt',
-      'orders.id',
+      'entries.orderId',
       'pickupCode',
-      'orders.subtotalCents',
-      'orders.discountCents',
-      'orders.taxCents',
-      'orders.totalCents',
+      'subtotalCents',
+      'discountCents',
+      'taxCents',
+      'totalCents',
       'couponCode',
-      'statusReason',
+      'refundReason',
       'payments.type',
       'captureId',
     ])
@@ -74,9 +77,9 @@ async function listCsvRows(
       entry.pickupCode,
       ...amounts.map(cents => formatDecimalAmount(isRefund ? -cents : cents)),
       entry.couponCode,
-      entry.totalCents > 0 ? PAYMENT_TYPE_LABELS[entry.type] : null,
-      isRefund ? entry.statusReason : null,
-      entry.id,
+      entry.type && PAYMENT_TYPE_LABELS[entry.type],
+      entry.refundReason,
+      entry.orderId,
       entry.captureId,
     ];
   });
@@ -91,8 +94,8 @@ export async function* generatePaymentsCsvBatches(
   restaurant: Restaurant,
   period: ReportPeriod,
 ) {
-  const { totals } = await buildSalesReport(db, restaurant.id, period);
-  const batchCount = Math.floor(totals.orderCount / ORDERS_PER_BATCH) + 1;
+  const orderCount = await countAcceptedOrders(db, restaurant.id, period);
+  const batchCount = Math.floor(orderCount / ORDERS_PER_BATCH) + 1;
   for (const timeRange of splitPeriod(period, batchCount)) {
     yield await listCsvRows(db, restaurant, timeRange);
   }

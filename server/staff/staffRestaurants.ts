@@ -9,7 +9,6 @@ import { splitPage } from '../database/paging';
 import { containsWord, splitSearchWords } from '../database/textMatching';
 
 const PAGE_SIZE = 50;
-const SEARCHED_TEXT = sql<string>`concat_ws(' ', translate(restaurants.name, '''’', ''), cuisine, terminal, airports.code, airports.city)`;
 
 export async function getStaffAccess(
   db: Database,
@@ -29,13 +28,8 @@ export async function getStaffAccess(
   };
 }
 
-/** The restaurants within `access` that contain every word of `query`, by name. */
-export async function searchStaffRestaurants(
-  db: Database,
-  access: StaffAccess,
-  { query, airportId, cursor }: RestaurantSearchQuery,
-): Promise<RestaurantPage> {
-  let selection = db
+function selectListings(db: Database) {
+  return db
     .selectFrom('restaurants')
     .innerJoin('airports', 'airports.id', 'restaurants.airportId')
     .select([
@@ -52,34 +46,53 @@ export async function searchStaffRestaurants(
         'hasMenu',
       ),
     ])
-    .where(eb =>
-      eb.and(
-        splitSearchWords(query).map(word => containsWord(SEARCHED_TEXT, word)),
-      ),
-    )
     .orderBy('restaurants.name')
-    .orderBy('restaurants.id')
-    .limit(PAGE_SIZE + 1);
+    .orderBy('restaurants.id');
+}
 
+/** `word` is a result of splitSearchWords. The airports are matched once, not once per restaurant. */
+function buildWordCondition(word: string) {
+  const isAirportMatch = containsWord(sql`(code || ' ' || city)`, word);
+  return sql<boolean>`(
+    search_text LIKE ${`%${word}%`}
+    OR airport_id = ANY(ARRAY(SELECT id FROM airports WHERE ${isAirportMatch}))
+  )`;
+}
+
+/** The restaurants within `access` that contain every word of `query`, by name. */
+export async function searchStaffRestaurants(
+  db: Database,
+  access: StaffAccess,
+  { query, airportId, cursor }: RestaurantSearchQuery,
+): Promise<RestaurantPage> {
+  // Selecting only ids keeps the scan inside the covering index.
+  let pageIds = db
+    .selectFrom('restaurants')
+    .select('id')
+    .where(eb => eb.and(splitSearchWords(query).map(buildWordCondition)))
+    .orderBy('name')
+    .orderBy('id')
+    .limit(PAGE_SIZE + 1);
   if (!access.isOperator) {
     const restaurantIds = access.memberships.map(
       membership => membership.restaurantId,
     );
-    selection = selection.where(
-      sql<boolean>`restaurants.id = ANY(${restaurantIds})`,
-    );
+    pageIds = pageIds.where(sql<boolean>`id = ANY(${restaurantIds})`);
   }
   if (airportId) {
-    selection = selection.where('airportId', '=', airportId);
+    pageIds = pageIds.where('airportId', '=', airportId);
   }
   if (cursor) {
-    selection = selection.where(
-      sql<boolean>`(restaurants.name, restaurants.id) > (SELECT name, id FROM restaurants WHERE id = ${cursor})`,
+    pageIds = pageIds.where(
+      sql<boolean>`(name, id) > (SELECT name, id FROM restaurants WHERE id = ${cursor})`,
     );
   }
 
+  const matchingRows = await selectListings(db)
+    .where('restaurants.id', '=', sql<string>`ANY(ARRAY${pageIds})`)
+    .execute();
   const { rows, nextCursor } = splitPage(
-    await selection.execute(),
+    matchingRows,
     PAGE_SIZE,
     row => row.id,
   );

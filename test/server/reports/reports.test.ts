@@ -214,6 +214,18 @@ describe('payments CSV', () => {
     expect(new Set(orderIds).size).toBe(1200);
   });
 
+  test('it lists an order with a zero total, without a method', async () => {
+    const coupon = await insertCoupon(server, { value: 100 });
+    await placeAcceptedOrder({
+      couponCode: coupon.code,
+      expectedTotalCents: 0,
+    });
+
+    expect(await listCsvRows()).toMatchObject([
+      { Total: '0.00', Coupon: coupon.code, Method: '' },
+    ]);
+  });
+
   test('it is in airport time', async () => {
     await server.setTime('2027-01-12T04:30:00Z');
     await placeAcceptedOrder();

@@ -216,6 +216,23 @@ describe('restaurant search', () => {
     expect(restaurants).toMatchObject([{ id: cafe.id }]);
   });
 
+  test.each(['burger', 'grill', 'annex', 'york'])(
+    '"%s" is found inside a name, cuisine, terminal or city',
+    async word => {
+      const { id } = await insertRestaurant(server, {
+        name: 'Smashburger',
+        cuisine: 'Chargrilled',
+        terminal: 'Annex',
+      });
+
+      const { restaurants } = await searchRestaurants(operator, {
+        query: `smash ${word}`,
+      });
+
+      expect(restaurants).toContainEqual(expect.objectContaining({ id }));
+    },
+  );
+
   test('pages of equal names hold each restaurant once', async () => {
     await Promise.all(
       Array.from({ length: 51 }, () =>
