@@ -4,7 +4,7 @@ import type { RestaurantChanges } from '../../core/api/restaurantSettings';
 import { PICKUP_ZONE_LABELS } from '../../core/pickupZone';
 import { WEEKDAY_NAMES } from '../../core/weekdays';
 import { type AuditedFields, describeChanges } from '../audit/describeChanges';
-import { getAirport } from '../catalog/airports';
+import { assertTerminalExists, getAirport } from '../catalog/airports';
 import { buildRestaurantRow, getRestaurant } from '../catalog/restaurants';
 import { HttpError } from '../http/httpError';
 import { retainImage } from '../images/imageStore';
@@ -74,14 +74,8 @@ export async function updateRestaurant(
   };
 
   if (after.terminal !== before.terminal) {
-    const { terminals } = await getAirport(transaction, before.airportId);
-    if (!terminals.includes(after.terminal)) {
-      throw new HttpError(
-        422,
-        'unknown_terminal',
-        `Choose one of this airport's terminals: ${terminals.join(', ')}.`,
-      );
-    }
+    const airport = await getAirport(transaction, before.airportId);
+    assertTerminalExists(airport, after.terminal);
   }
   if (changes.acceptingOrders) {
     await assertRestaurantListed(edit);

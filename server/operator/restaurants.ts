@@ -2,9 +2,10 @@ import type { NewRestaurant } from '../../core/api/operator';
 import type { Restaurant } from '../../core/api/restaurants';
 import { TAX_RATE_SCALE } from '../../core/pricing';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { assertTerminalExists } from '../catalog/airports';
 import { getRestaurant } from '../catalog/restaurants';
 import type { Database } from '../database/database';
-import { createNotFoundError, HttpError } from '../http/httpError';
+import { createNotFoundError } from '../http/httpError';
 import { lockAirport } from './airports';
 
 export function createRestaurant(
@@ -14,15 +15,7 @@ export function createRestaurant(
 ): Promise<Restaurant> {
   return db.transaction().execute(async transaction => {
     const airport = await lockAirport(transaction, fields.airportId);
-    if (!airport.terminals.includes(fields.terminal)) {
-      throw new HttpError(
-        422,
-        'unknown_terminal',
-        `Choose one of the terminals of ${
-          airport.code
-        }: ${airport.terminals.join(', ')}.`,
-      );
-    }
+    assertTerminalExists(airport, fields.terminal);
     const { id } = await transaction
       .insertInto('restaurants')
       .values({
