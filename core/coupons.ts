@@ -3,7 +3,7 @@ import { formatCents } from './money';
 import { calculateDiscountCents } from './pricing';
 import { createFailure, createSuccess, type Result } from './result';
 
-export type CouponErrorCode =
+type CouponErrorCode =
   | 'coupon_not_found'
   | 'coupon_inactive'
   | 'coupon_expired'
@@ -12,7 +12,7 @@ export type CouponErrorCode =
   | 'coupon_wrong_restaurant'
   | 'coupon_below_minimum';
 
-export interface CouponContext {
+interface CouponContext {
   now: number;
   restaurantId: string;
   subtotalCents: number;

@@ -10,7 +10,7 @@ import {
 export type Schedule = Pick<Restaurant, 'hours' | 'closedDates' | 'timezone'>;
 
 /** Epoch milliseconds. The restaurant is open at `opensAt` and closed at `closesAt`. */
-export interface OpenInterval {
+interface OpenInterval {
   opensAt: number;
   closesAt: number;
 }

@@ -13,7 +13,7 @@ const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5_000;
 
 /** The part of the WebSocket API that browsers, React Native and `ws` share. */
-export interface LiveSocket {
+interface LiveSocket {
   send(data: string): void;
   close(): void;
   addEventListener(type: 'open' | 'error', listener: () => void): void;

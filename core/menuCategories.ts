@@ -1,4 +1,4 @@
-export interface MenuCategory<Item> {
+interface MenuCategory<Item> {
   name: string;
   items: Item[];
 }

@@ -11,7 +11,7 @@ export type LineErrorCode =
   | 'option_sold_out'
   | 'invalid_selection';
 
-export interface LineSelection {
+interface LineSelection {
   optionIds: readonly string[];
   quantity: number;
   note?: string | null;

@@ -32,7 +32,7 @@ export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   rejected: 'Rejected',
 };
 
-export type OrderActor = 'traveler' | 'crew' | 'manager';
+type OrderActor = 'traveler' | 'crew' | 'manager';
 
 interface OrderProgress {
   status: OrderStatus;

@@ -7,10 +7,7 @@ export const SLOT_MS = 15 * MINUTE_MS;
 export const MAX_DAYS_AHEAD = 7;
 export const ACCEPT_TIMEOUT_MS = 10 * MINUTE_MS;
 
-export type PickupErrorCode =
-  | 'asap_unavailable'
-  | 'slot_passed'
-  | 'slot_unavailable';
+type PickupErrorCode = 'asap_unavailable' | 'slot_passed' | 'slot_unavailable';
 
 type PrepTime = Pick<Restaurant, 'prepMinutes' | 'extraPrepMinutes'>;
 export type PickupRules = Schedule & PrepTime;

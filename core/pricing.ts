@@ -3,7 +3,7 @@ import type { Coupon } from './api/coupons';
 /** Tax rates are exact to a millionth. */
 export const TAX_RATE_SCALE = 1_000_000;
 
-export interface PricedLine {
+interface PricedLine {
   unitCents: number;
   quantity: number;
 }

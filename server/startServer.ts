@@ -16,7 +16,7 @@ import { applyOrderUpdates } from './orders/orderUpdates';
 
 const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: ServerContext;
   /** Finishes the requests and jobs in flight, then closes every connection. */

@@ -93,7 +93,6 @@ export const itemFieldsSchema = z.object({
   dietaryTags: z.array(z.enum(DIETARY_TAGS)),
   allergens: z.array(z.enum(ALLERGENS)).nullable(),
 });
-export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
 export const newItemSchema = itemFieldsSchema
   .partial()

@@ -6,7 +6,7 @@ import type { HttpApp } from '../../server/http/httpApp';
 // The built clients stay reachable, as an installed app would.
 const CLIENT_FILE_PATH = /^\/(app|console|pay)\//;
 
-export interface Faults {
+interface Faults {
   delayMs: number;
   fail: boolean;
 }

@@ -167,5 +167,3 @@ export function createPaymentStandIn({
     },
   };
 }
-
-export type PaymentStandIn = ReturnType<typeof createPaymentStandIn>;

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 const MAX_STORED_MESSAGES = 2_000;
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 
-export interface NewAuditEvent {
+interface NewAuditEvent {
   /** Null when the server itself made the change. */
   actorUserId: string | null;
   /** The staff member whose role changed. */

@@ -27,7 +27,7 @@ interface PayPalRequest<Body> {
   responseSchema: z.ZodType<Body>;
 }
 
-export type PayPalResponse<Body> =
+type PayPalResponse<Body> =
   | { outcome: 'done'; body: Body }
   | { outcome: 'refused'; status: number; issue: string }
   | { outcome: 'unknown' };

@@ -25,7 +25,7 @@ const TEXT_STYLES = {
 export type Pdf = PDFKit.PDFDocument;
 export type TextStyle = keyof typeof TEXT_STYLES;
 
-export interface Cell {
+interface Cell {
   text: string;
   style: TextStyle;
   /** From the left margin. */
