@@ -1,4 +1,4 @@
-import { TAX_RATE_SCALE } from './pricing';
+import { convertToMillionths, TAX_RATE_SCALE } from './pricing';
 
 const CURRENCY_MARK = /^(usd|us\$|\$)|(usd|\$)$/gi;
 // Three decimals are refused, since "1,250" and "1.250" may mean a thousand. Some tills write four.
@@ -36,5 +36,5 @@ export function parsePercentage(text: string): number | null {
 
 /** Formats the rate 0.08875 as "8.875". */
 export function formatPercentage(rate: number): string {
-  return String(Math.round(rate * TAX_RATE_SCALE) / MILLIONTHS_PER_PERCENT);
+  return String(convertToMillionths(rate) / MILLIONTHS_PER_PERCENT);
 }

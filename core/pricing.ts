@@ -42,12 +42,16 @@ export function calculateDiscountCents(
   return Math.min(uncappedCents, subtotalCents);
 }
 
+export function convertToMillionths(taxRate: number): number {
+  return Math.round(taxRate * TAX_RATE_SCALE);
+}
+
 /** Rounds half up, in integers, since a rate such as 0.08875 has no exact binary form. */
 export function calculateTaxCents(
   taxableCents: number,
   taxRate: number,
 ): number {
-  const scaledRate = Math.round(taxRate * TAX_RATE_SCALE);
+  const scaledRate = convertToMillionths(taxRate);
   return Math.floor(
     (taxableCents * scaledRate + TAX_RATE_SCALE / 2) / TAX_RATE_SCALE,
   );

@@ -1,7 +1,7 @@
 import type { InferResult } from 'kysely';
 import type { Restaurant } from '../../core/api/restaurants';
 import { buildImageUrl, getImageId } from '../../core/imageUrls';
-import { TAX_RATE_SCALE } from '../../core/pricing';
+import { convertToMillionths, TAX_RATE_SCALE } from '../../core/pricing';
 import type { Database } from '../database/database';
 import { createNotFoundError } from '../http/httpError';
 
@@ -127,6 +127,6 @@ export function buildRestaurantRow(restaurant: Restaurant) {
     pickupPoint: restaurant.pickupPoint,
     pickupZone: restaurant.pickupZone,
     acceptingOrders: restaurant.acceptingOrders,
-    taxRateMillionths: Math.round(restaurant.taxRate * TAX_RATE_SCALE),
+    taxRateMillionths: convertToMillionths(restaurant.taxRate),
   };
 }

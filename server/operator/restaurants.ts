@@ -1,6 +1,6 @@
 import type { NewRestaurant } from '../../core/api/operator';
 import type { Restaurant } from '../../core/api/restaurants';
-import { TAX_RATE_SCALE } from '../../core/pricing';
+import { convertToMillionths } from '../../core/pricing';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { assertTerminalExists } from '../catalog/airports';
 import { getRestaurant } from '../catalog/restaurants';
@@ -23,7 +23,7 @@ export function createRestaurant(
         lat: airport.lat,
         lng: airport.lng,
         hours: JSON.stringify(hours),
-        taxRateMillionths: Math.round(taxRate * TAX_RATE_SCALE),
+        taxRateMillionths: convertToMillionths(taxRate),
       })
       .returning('id')
       .executeTakeFirstOrThrow();

@@ -6,7 +6,7 @@ import {
   calculateAcceptDeadline,
   getPrepMinutes,
 } from '../../core/pickup';
-import { TAX_RATE_SCALE } from '../../core/pricing';
+import { convertToMillionths } from '../../core/pricing';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { buildJsonRow } from '../database/jsonRows';
@@ -69,7 +69,7 @@ function buildOrderRow(
     failureCode: null,
     statusHistory: [],
     ...quote.totals,
-    taxRateMillionths: Math.round(restaurant.taxRate * TAX_RATE_SCALE),
+    taxRateMillionths: convertToMillionths(restaurant.taxRate),
     couponCode: coupon?.code ?? null,
     hasFirstOrderCoupon: coupon?.firstOrderOnly ?? false,
     pickupCode: generatePickupCode(),
