@@ -1,4 +1,4 @@
-import { ban } from 'ionicons/icons';
+import { IoBan } from 'react-icons/io5';
 import type { MenuItem, ModifierOption } from '../../../core/api/menus';
 import { useUpdateOption } from '../api/menu';
 import Button from '../components/Button';
@@ -28,7 +28,7 @@ function OptionToggle({
   return (
     <Button
       className={styles.option}
-      icon={isSoldOut ? ban : undefined}
+      icon={isSoldOut ? IoBan : undefined}
       aria-label={`${option.name} sold out`}
       aria-pressed={isSoldOut}
       onClick={toggleSoldOut}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { IconType } from 'react-icons';
 import Icon from './Icon';
 import { joinClassNames } from './joinClassNames';
 import styles from './Tone.module.css';
@@ -13,7 +14,7 @@ export type Tone =
 
 interface BadgeProps {
   tone?: Tone;
-  icon?: string;
+  icon?: IconType;
   children: ReactNode;
 }
 

@@ -1,11 +1,12 @@
 import type { ComponentProps, MouseEvent } from 'react';
+import type { IconType } from 'react-icons';
 import styles from './Button.module.css';
 import Icon from './Icon';
 import { joinClassNames } from './joinClassNames';
 
 export interface ButtonProps extends ComponentProps<'button'> {
   variant?: 'primary' | 'secondary' | 'tinted' | 'ghost' | 'danger';
-  icon?: string;
+  icon?: IconType;
   /** Shows a spinner and ignores clicks. Unlike `disabled`, it keeps keyboard focus. */
   isLoading?: boolean;
 }

@@ -1,4 +1,3 @@
-import { closeOutline } from 'ionicons/icons';
 import {
   type KeyboardEvent,
   type ReactNode,
@@ -8,6 +7,7 @@ import {
   useRef,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { IoCloseOutline } from 'react-icons/io5';
 import styles from './Dialog.module.css';
 import { pushDialog, removeDialog } from './dialogStack';
 import IconButton from './IconButton';
@@ -92,7 +92,7 @@ export default function Dialog({
           <h2 id={titleId}>{title}</h2>
           {description && <p>{description}</p>}
         </div>
-        <IconButton icon={closeOutline} label="Close" onClick={onClose} />
+        <IconButton icon={IoCloseOutline} label="Close" onClick={onClose} />
       </div>
       {children && <div className={styles.body}>{children}</div>}
       {footer && <div className={styles.footer}>{footer}</div>}

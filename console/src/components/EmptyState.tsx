@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import type { IconType } from 'react-icons';
 import Icon from './Icon';
 import styles from './States.module.css';
 
 interface EmptyStateProps {
-  icon: string;
+  icon: IconType;
   title: string;
   hint: string;
   action?: ReactNode;

@@ -97,7 +97,7 @@ textarea.control {
   color: var(--secondary);
 }
 
-.search ion-icon {
+.search svg {
   position: absolute;
   top: 12px;
   left: 12px;

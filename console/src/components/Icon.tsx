@@ -1,19 +1,15 @@
-import { defineCustomElement } from 'ionicons/components/ion-icon.js';
-import { createElement } from 'react';
-
-defineCustomElement();
+import { memo } from 'react';
+import type { IconType } from 'react-icons';
 
 interface IconProps {
-  /** An export of `ionicons/icons`. */
-  icon: string;
+  /** An export of `react-icons/io5`. */
+  icon: IconType;
   size?: number;
 }
 
 /** Decorative: the control or text beside it carries the name. */
-export default function Icon({ icon, size = 20 }: IconProps) {
-  return createElement('ion-icon', {
-    icon,
-    'aria-hidden': 'true',
-    style: { fontSize: size, flex: 'none' },
-  });
+function Icon({ icon: Svg, size = 20 }: IconProps) {
+  return <Svg aria-hidden size={size} className="icon" />;
 }
+
+export default memo(Icon);

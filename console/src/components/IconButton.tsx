@@ -1,8 +1,9 @@
+import type { IconType } from 'react-icons';
 import Button, { type ButtonProps } from './Button';
 import styles from './Button.module.css';
 
 interface IconButtonProps extends Omit<ButtonProps, 'children' | 'className'> {
-  icon: string;
+  icon: IconType;
   label: string;
 }
 

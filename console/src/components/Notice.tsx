@@ -1,19 +1,19 @@
-import {
-  alertCircle,
-  checkmarkCircle,
-  informationCircle,
-  warning,
-} from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import {
+  IoAlertCircle,
+  IoCheckmarkCircle,
+  IoInformationCircle,
+  IoWarning,
+} from 'react-icons/io5';
 import Icon from './Icon';
 import { joinClassNames } from './joinClassNames';
 import styles from './Tone.module.css';
 
 const TONE_ICONS = {
-  success: checkmarkCircle,
-  warning,
-  error: alertCircle,
-  info: informationCircle,
+  success: IoCheckmarkCircle,
+  warning: IoWarning,
+  error: IoAlertCircle,
+  info: IoInformationCircle,
 };
 
 interface NoticeProps {

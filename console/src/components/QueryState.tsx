@@ -1,5 +1,5 @@
-import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { IoCloudOfflineOutline } from 'react-icons/io5';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
@@ -21,7 +21,7 @@ export default function QueryState<Data>({
     return (
       <div role="alert">
         <EmptyState
-          icon={cloudOfflineOutline}
+          icon={IoCloudOfflineOutline}
           title="This did not load"
           hint={query.error.message}
           action={

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { chevronForward, searchOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoChevronForward, IoSearchOutline } from 'react-icons/io5';
 import type { RestaurantSummary } from '../../../core/api/staff';
 import { getRestaurantSearchQuery } from '../api/restaurants';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
@@ -47,7 +47,7 @@ export default function RestaurantPickerDialog({
           query={restaurantsQuery}
           emptyState={
             <EmptyState
-              icon={searchOutline}
+              icon={IoSearchOutline}
               title="No restaurants match"
               hint="Try part of the name, or an airport code."
             />
@@ -63,7 +63,7 @@ export default function RestaurantPickerDialog({
                     onClick={() => selectRestaurant(restaurant)}
                   >
                     <RestaurantLabel restaurant={restaurant} />
-                    <Icon icon={chevronForward} size={16} />
+                    <Icon icon={IoChevronForward} size={16} />
                   </button>
                 </li>
               ))}

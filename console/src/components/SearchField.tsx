@@ -1,5 +1,5 @@
-import { searchOutline } from 'ionicons/icons';
 import type { ComponentProps } from 'react';
+import { IoSearchOutline } from 'react-icons/io5';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../../core/limits';
 import styles from './Field.module.css';
 import Icon from './Icon';
@@ -16,7 +16,7 @@ export default function SearchField({
 }: SearchFieldProps) {
   return (
     <div className={styles.search}>
-      <Icon icon={searchOutline} />
+      <Icon icon={IoSearchOutline} />
       <input
         type="search"
         className={styles.control}

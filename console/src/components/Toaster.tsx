@@ -1,5 +1,5 @@
-import { alertCircle, checkmarkCircle } from 'ionicons/icons';
 import { createPortal } from 'react-dom';
+import { IoAlertCircle, IoCheckmarkCircle } from 'react-icons/io5';
 import { useDialogStack } from './dialogStack';
 import Icon from './Icon';
 import styles from './Toaster.module.css';
@@ -14,7 +14,9 @@ export default function Toaster() {
     <div role="status" className={styles.viewport}>
       {toast && (
         <div className={styles.toast} data-tone={toast.tone}>
-          <Icon icon={toast.tone === 'error' ? alertCircle : checkmarkCircle} />
+          <Icon
+            icon={toast.tone === 'error' ? IoAlertCircle : IoCheckmarkCircle}
+          />
           {toast.message}
         </div>
       )}

@@ -1,4 +1,4 @@
-import { cameraOutline, trashOutline } from 'ionicons/icons';
+import { IoCameraOutline, IoTrashOutline } from 'react-icons/io5';
 import {
   IMAGE_CONTENT_TYPES,
   MAX_IMAGE_MEGABYTES,
@@ -34,7 +34,7 @@ export default function PhotoField({
           <img src={buildImageUrl(imageUrl, 960)} alt={`${label} preview`} />
         ) : (
           <>
-            <Icon icon={cameraOutline} size={28} />
+            <Icon icon={IoCameraOutline} size={28} />
             JPEG, PNG or WebP, up to {MAX_IMAGE_MEGABYTES} MB
           </>
         )}
@@ -51,7 +51,7 @@ export default function PhotoField({
         </FileButton>
         {imageUrl && (
           <IconButton
-            icon={trashOutline}
+            icon={IoTrashOutline}
             label="Remove photo"
             onClick={() => onChange(null)}
           />

@@ -1,4 +1,4 @@
-import { calendar, closeCircle } from 'ionicons/icons';
+import { IoCalendar, IoCloseCircle } from 'react-icons/io5';
 import { formatDayAndTime } from '../../../core/time';
 import Button from '../components/Button';
 import Banner from './Banner';
@@ -46,7 +46,7 @@ export default function AnnouncementBanners() {
         <Banner
           key={order.id}
           variant={kind === 'rescheduled' ? 'info' : 'error'}
-          icon={kind === 'rescheduled' ? calendar : closeCircle}
+          icon={kind === 'rescheduled' ? IoCalendar : IoCloseCircle}
           {...describeAnnouncement(announcement)}
           action={
             <>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import type { IconType } from 'react-icons';
 import Icon from '../components/Icon';
 import { joinClassNames } from '../components/joinClassNames';
 import styles from './Banner.module.css';
 
 interface BannerProps {
   variant: 'disconnected' | 'muted' | 'newOrder' | 'paused' | 'error' | 'info';
-  icon: string;
+  icon: IconType;
   title: string;
   detail: string;
   action?: ReactNode;

@@ -1,9 +1,9 @@
 import {
-  cloudOffline,
-  notifications,
-  pauseCircle,
-  volumeMute,
-} from 'ionicons/icons';
+  IoCloudOffline,
+  IoNotifications,
+  IoPauseCircle,
+  IoVolumeMute,
+} from 'react-icons/io5';
 import { useMatch, useNavigate } from 'react-router';
 import { formatCount } from '../../../core/text';
 import { useUpdateRestaurant } from '../api/menu';
@@ -49,7 +49,7 @@ export default function KitchenAlerts() {
       {isConnectionLost && (
         <Banner
           variant="disconnected"
-          icon={cloudOffline}
+          icon={IoCloudOffline}
           title="Connection lost"
           detail="New orders may not show here. Check the Wi-Fi; we keep trying to reconnect."
         />
@@ -57,7 +57,7 @@ export default function KitchenAlerts() {
       {!isSoundOn && (
         <Banner
           variant="muted"
-          icon={volumeMute}
+          icon={IoVolumeMute}
           title="Sound is off"
           detail="You will not hear new orders."
           action={<Button onClick={unmuteSound}>Turn sound on</Button>}
@@ -66,7 +66,7 @@ export default function KitchenAlerts() {
       {!restaurant.acceptingOrders && (
         <Banner
           variant="paused"
-          icon={pauseCircle}
+          icon={IoPauseCircle}
           title="Orders are paused"
           detail="Travelers cannot order until you resume."
           action={
@@ -82,7 +82,7 @@ export default function KitchenAlerts() {
       {hasNewOrders && !isBoardOpen && (
         <Banner
           variant="newOrder"
-          icon={notifications}
+          icon={IoNotifications}
           title={newOrderText}
           detail="Accept or reject before the time runs out."
           action={

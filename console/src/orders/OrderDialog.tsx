@@ -1,5 +1,5 @@
-import { printOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoPrintOutline } from 'react-icons/io5';
 import type { Order } from '../../../core/api/orders';
 import { getTransitionPath, type OrderStatus } from '../../../core/orderStatus';
 import Button from '../components/Button';
@@ -69,7 +69,7 @@ export default function OrderDialog({
         footer={
           <>
             <Button
-              icon={printOutline}
+              icon={IoPrintOutline}
               className={styles.printButton}
               onClick={() => window.print()}
             >

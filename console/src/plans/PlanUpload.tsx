@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { cloudUploadOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoCloudUploadOutline } from 'react-icons/io5';
 import type { Airport } from '../../../core/api/airports';
 import { hasBundledPlan } from '../../../core/plans/bundledPlans';
 import {
@@ -75,7 +75,7 @@ export default function PlanUpload({ airport }: { airport: Airport }) {
       <Row>
         <FileButton
           accept=".geojson,.json"
-          icon={cloudUploadOutline}
+          icon={IoCloudUploadOutline}
           disabled={publication.isPending}
           onFileSelect={file =>
             parsePlanFile(file, airport).then(

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { globeOutline, logOutOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoGlobeOutline, IoLogOutOutline } from 'react-icons/io5';
 import { Link, useMatch, useNavigate, useParams } from 'react-router';
 import logoUrl from '../../../assets/brand/logo.svg';
 import { signOut } from '../api/auth';
@@ -41,13 +41,13 @@ export default function Header({ email }: { email: string }) {
       <div className={styles.account}>
         {isOperator && !isOperatorPage && (
           <Link to={OPERATOR_HOME_PATH} className={styles.link}>
-            <Icon icon={globeOutline} />
+            <Icon icon={IoGlobeOutline} />
             Operator
           </Link>
         )}
         <span className={styles.email}>{email}</span>
         <IconButton
-          icon={logOutOutline}
+          icon={IoLogOutOutline}
           label="Sign out"
           onClick={() => setIsConfirmingSignOut(true)}
         />

@@ -1,10 +1,10 @@
-import {
-  alertCircleOutline,
-  compassOutline,
-  lockClosedOutline,
-  storefrontOutline,
-} from 'ionicons/icons';
 import type { ComponentProps } from 'react';
+import {
+  IoAlertCircleOutline,
+  IoCompassOutline,
+  IoLockClosedOutline,
+  IoStorefrontOutline,
+} from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import Button from '../components/Button';
 import DocumentTitle from '../components/DocumentTitle';
@@ -39,7 +39,7 @@ function ReloadButton({ label }: { label: string }) {
 export function ForbiddenPage() {
   return (
     <MessagePage
-      icon={lockClosedOutline}
+      icon={IoLockClosedOutline}
       title="You do not have access to this page"
       hint="Ask your manager or the Preboard operator if you need it."
       action={<HomeButton />}
@@ -50,7 +50,7 @@ export function ForbiddenPage() {
 export function NotFoundPage() {
   return (
     <MessagePage
-      icon={compassOutline}
+      icon={IoCompassOutline}
       title="Page not found"
       hint="The link may be mistyped or out of date."
       action={<HomeButton />}
@@ -61,7 +61,7 @@ export function NotFoundPage() {
 export function NoRolePage() {
   return (
     <MessagePage
-      icon={storefrontOutline}
+      icon={IoStorefrontOutline}
       title="You are not on a restaurant's staff"
       hint="Ask your manager to invite this e-mail address, or sign out and use the address that was invited."
       action={<ReloadButton label="Check again" />}
@@ -72,7 +72,7 @@ export function NoRolePage() {
 export function CrashPage() {
   return (
     <MessagePage
-      icon={alertCircleOutline}
+      icon={IoAlertCircleOutline}
       title="This page stopped working"
       hint="Your orders are safe on the server. Reload to continue."
       action={<ReloadButton label="Reload" />}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { chevronDown } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoChevronDown } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import { getRestaurantQuery } from '../api/restaurants';
 import Icon from '../components/Icon';
@@ -51,7 +51,7 @@ export default function RestaurantSwitcher({
         ) : (
           <strong>Open a restaurant</strong>
         )}
-        <Icon icon={chevronDown} size={16} />
+        <Icon icon={IoChevronDown} size={16} />
       </button>
       {isPickerOpen && (
         <RestaurantPickerDialog

@@ -128,6 +128,10 @@ a {
   outline-offset: 2px;
 }
 
+.icon {
+  flex: none;
+}
+
 .visually-hidden {
   position: absolute;
   width: 1px;

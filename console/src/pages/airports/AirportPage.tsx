@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { createOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoCreateOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 import type { Airport } from '../../../../core/api/airports';
 import { airportsQuery, useUpdateAirport } from '../../api/airports';
@@ -61,7 +61,7 @@ function AirportDetails({ airport }: { airport: Airport }) {
       description={airport.name}
       actions={
         <>
-          <Button icon={createOutline} onClick={() => setIsEditing(true)}>
+          <Button icon={IoCreateOutline} onClick={() => setIsEditing(true)}>
             Edit airport
           </Button>
           <AddRestaurantButton airports={[airport]} />

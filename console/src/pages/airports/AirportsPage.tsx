@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { add, airplaneOutline, chevronForward } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoAdd, IoAirplaneOutline, IoChevronForward } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import type { Airport } from '../../../../core/api/airports';
 import { airportsQuery, useCreateAirport } from '../../api/airports';
@@ -61,7 +61,11 @@ export default function AirportsPage() {
       title="Airports"
       description="Travelers can choose any airport listed here."
       actions={
-        <Button variant="primary" icon={add} onClick={() => setIsAdding(true)}>
+        <Button
+          variant="primary"
+          icon={IoAdd}
+          onClick={() => setIsAdding(true)}
+        >
           Add airport
         </Button>
       }
@@ -76,7 +80,7 @@ export default function AirportsPage() {
               getKey={airport => airport.id}
               renderActions={airport => (
                 <IconButton
-                  icon={chevronForward}
+                  icon={IoChevronForward}
                   label={`Open ${airport.code}`}
                   data-row-action
                   onClick={() => openAirport(airport)}
@@ -85,7 +89,7 @@ export default function AirportsPage() {
             />
           ) : (
             <EmptyState
-              icon={airplaneOutline}
+              icon={IoAirplaneOutline}
               title="Add your first airport"
               hint="You need its 3-letter code and the names of its terminals. Restaurants come next."
             />

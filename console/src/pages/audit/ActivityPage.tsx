@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { close, funnelOutline, timeOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoClose, IoFunnelOutline, IoTimeOutline } from 'react-icons/io5';
 import type { AuditEvent } from '../../../../core/api/operator';
 import type { RestaurantSummary } from '../../../../core/api/staff';
 import { formatDateTime } from '../../../../core/time';
@@ -67,14 +67,17 @@ export default function ActivityPage() {
           {restaurant ? (
             <Button
               variant="tinted"
-              icon={close}
+              icon={IoClose}
               aria-label={`Clear filter: ${restaurant.name}`}
               onClick={() => setRestaurant(null)}
             >
               {restaurant.name}
             </Button>
           ) : (
-            <Button icon={funnelOutline} onClick={() => setIsPickerOpen(true)}>
+            <Button
+              icon={IoFunnelOutline}
+              onClick={() => setIsPickerOpen(true)}
+            >
               Filter by restaurant
             </Button>
           )}
@@ -85,7 +88,7 @@ export default function ActivityPage() {
         query={eventsQuery}
         emptyState={
           <EmptyState
-            icon={timeOutline}
+            icon={IoTimeOutline}
             title="No changes yet"
             hint="Changes to menus, settings, staff, coupons and payments are recorded here."
           />

@@ -101,7 +101,7 @@
   border-bottom: 3px solid var(--column-color);
 }
 
-.columnTitle ion-icon {
+.columnTitle svg {
   color: var(--column-color);
 }
 

@@ -1,10 +1,10 @@
-import {
-  bagCheckOutline,
-  calendarOutline,
-  flameOutline,
-  notificationsOutline,
-} from 'ionicons/icons';
 import { useDeferredValue } from 'react';
+import {
+  IoBagCheckOutline,
+  IoCalendarOutline,
+  IoFlameOutline,
+  IoNotificationsOutline,
+} from 'react-icons/io5';
 import Icon from '../../components/Icon';
 import Skeleton from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
@@ -18,22 +18,22 @@ const INITIAL_CARD_COUNT = 6;
 const COLUMN_CONTENT = {
   new: {
     title: 'New',
-    icon: notificationsOutline,
+    icon: IoNotificationsOutline,
     emptyHint: 'New orders appear here and ring until you answer.',
   },
   scheduled: {
     title: 'Scheduled',
-    icon: calendarOutline,
+    icon: IoCalendarOutline,
     emptyHint: 'Orders for later wait here until it is time to start.',
   },
   preparing: {
     title: 'Preparing',
-    icon: flameOutline,
+    icon: IoFlameOutline,
     emptyHint: 'Accepted orders move here when it is time to cook.',
   },
   ready: {
     title: 'Ready',
-    icon: bagCheckOutline,
+    icon: IoBagCheckOutline,
     emptyHint: 'Finished orders wait here for their travelers.',
   },
 };

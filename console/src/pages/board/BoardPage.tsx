@@ -1,5 +1,5 @@
-import { volumeHighOutline, volumeMuteOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoVolumeHighOutline, IoVolumeMuteOutline } from 'react-icons/io5';
 import DocumentTitle from '../../components/DocumentTitle';
 import IconButton from '../../components/IconButton';
 import { muteSound, unmuteSound, useIsSoundOn } from '../../kitchen/sound';
@@ -33,7 +33,7 @@ export default function BoardPage() {
         />
         <IconButton
           variant="secondary"
-          icon={isSoundOn ? volumeHighOutline : volumeMuteOutline}
+          icon={isSoundOn ? IoVolumeHighOutline : IoVolumeMuteOutline}
           label={isSoundOn ? 'Mute' : 'Unmute'}
           onClick={isSoundOn ? muteSound : unmuteSound}
         />

@@ -1,5 +1,5 @@
-import { qrCodeOutline } from 'ionicons/icons';
 import { type SyntheticEvent, useEffect, useRef, useState } from 'react';
+import { IoQrCodeOutline } from 'react-icons/io5';
 import type { Order } from '../../../../core/api/orders';
 import { OPEN_STATUSES } from '../../../../core/orderStatus';
 import Button from '../../components/Button';
@@ -88,7 +88,7 @@ export default function HandOverForm({ onOrderFound }: HandOverFormProps) {
       <Button type="submit">Find</Button>
       <IconButton
         variant="secondary"
-        icon={qrCodeOutline}
+        icon={IoQrCodeOutline}
         label="Scan with the camera"
         onClick={() => setIsScannerOpen(true)}
       />

@@ -1,5 +1,5 @@
-import { add, banOutline, remove } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoAdd, IoBanOutline, IoRemove } from 'react-icons/io5';
 import type { RestaurantChanges } from '../../../../core/api/restaurantSettings';
 import { getPrepMinutes } from '../../../../core/pickup';
 import { useUpdateRestaurant } from '../../api/menu';
@@ -46,7 +46,7 @@ export default function RushControls() {
         data-active={extraPrepMinutes > 0}
       >
         <IconButton
-          icon={remove}
+          icon={IoRemove}
           label={`Remove ${PREP_STEP_MINUTES} minutes of prep time`}
           disabled={extraPrepMinutes === 0}
           onClick={() => addPrepMinutes(-PREP_STEP_MINUTES)}
@@ -56,12 +56,12 @@ export default function RushControls() {
           {extraPrepMinutes > 0 && <small>{extraPrepMinutes} min extra</small>}
         </output>
         <IconButton
-          icon={add}
+          icon={IoAdd}
           label={`Add ${PREP_STEP_MINUTES} minutes of prep time`}
           onClick={() => addPrepMinutes(PREP_STEP_MINUTES)}
         />
       </div>
-      <Button icon={banOutline} onClick={() => setIsSoldOutOpen(true)}>
+      <Button icon={IoBanOutline} onClick={() => setIsSoldOutOpen(true)}>
         Sold out
       </Button>
       {isSoldOutOpen && (

@@ -1,5 +1,5 @@
-import { searchOutline } from 'ionicons/icons';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { IoSearchOutline } from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
 import { createTextFilter } from '../../../../core/text';
 import { useMenu } from '../../api/menu';
@@ -82,7 +82,7 @@ export default function SoldOutDialog({
               </ul>
             ) : (
               <EmptyState
-                icon={searchOutline}
+                icon={IoSearchOutline}
                 title="No items match"
                 hint="Change the search or the filter."
               />

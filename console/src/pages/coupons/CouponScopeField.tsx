@@ -1,5 +1,5 @@
-import { add, close } from 'ionicons/icons';
 import { useId, useState } from 'react';
+import { IoAdd, IoClose } from 'react-icons/io5';
 import type { RestaurantSummary } from '../../../../core/api/staff';
 import Button from '../../components/Button';
 import CheckboxField from '../../components/CheckboxField';
@@ -51,14 +51,14 @@ export default function CouponScopeField({
             <Button
               key={id}
               variant="tinted"
-              icon={close}
+              icon={IoClose}
               aria-label={`Remove ${name} · ${airportCode}`}
               onClick={() => onChange(omitRestaurant(id))}
             >
               {name} · {airportCode}
             </Button>
           ))}
-          <Button icon={add} onClick={() => setIsPickerOpen(true)}>
+          <Button icon={IoAdd} onClick={() => setIsPickerOpen(true)}>
             Choose a restaurant
           </Button>
         </Row>

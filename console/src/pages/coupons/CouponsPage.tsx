@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { add, createOutline, pricetagsOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoAdd, IoCreateOutline, IoPricetagsOutline } from 'react-icons/io5';
 import type { CouponListing } from '../../../../core/api/operator';
 import { getCouponsQuery } from '../../api/coupons';
 import Button from '../../components/Button';
@@ -25,7 +25,7 @@ export default function CouponsPage() {
       title="Coupons"
       description="Travelers see every active coupon that they can use on the Offers tab."
       actions={
-        <Button variant="primary" icon={add} onClick={() => setEditor({})}>
+        <Button variant="primary" icon={IoAdd} onClick={() => setEditor({})}>
           Add coupon
         </Button>
       }
@@ -39,7 +39,7 @@ export default function CouponsPage() {
         query={couponsQuery}
         emptyState={
           <EmptyState
-            icon={pricetagsOutline}
+            icon={IoPricetagsOutline}
             title={query ? 'No coupons match' : 'No coupons yet'}
             hint={
               query
@@ -57,7 +57,7 @@ export default function CouponsPage() {
             getKey={coupon => coupon.code}
             renderActions={coupon => (
               <IconButton
-                icon={createOutline}
+                icon={IoCreateOutline}
                 label={`Edit ${coupon.code}`}
                 onClick={() => setEditor({ coupon })}
               />

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { receiptOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoReceiptOutline } from 'react-icons/io5';
 import { type Order, orderStatusSchema } from '../../../../core/api/orders';
 import {
   ORDER_STATUS_LABELS,
@@ -66,7 +66,7 @@ export default function HistoryPage() {
         query={historyQuery}
         emptyState={
           <EmptyState
-            icon={receiptOutline}
+            icon={IoReceiptOutline}
             title={
               query || status ? 'No orders match' : 'No orders in this period'
             }

@@ -1,4 +1,4 @@
-import { chevronForward } from 'ionicons/icons';
+import { IoChevronForward } from 'react-icons/io5';
 import type { Order } from '../../../../core/api/orders';
 import { formatCents } from '../../../../core/money';
 import { PAYMENT_STATE_LABELS } from '../../../../core/paymentSummary';
@@ -61,7 +61,7 @@ export default function HistoryTable({ orders, onSelect }: HistoryTableProps) {
       getKey={order => order.id}
       renderActions={order => (
         <IconButton
-          icon={chevronForward}
+          icon={IoChevronForward}
           label={`${order.pickupCode} details`}
           data-row-action
           onClick={() => onSelect(order)}

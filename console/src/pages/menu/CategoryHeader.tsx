@@ -1,5 +1,5 @@
-import { add, createOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoAdd, IoCreateOutline } from 'react-icons/io5';
 import { formatCount } from '../../../../core/text';
 import { useUpdateCategory } from '../../api/menu';
 import IconButton from '../../components/IconButton';
@@ -36,7 +36,11 @@ export default function CategoryHeader({
       </div>
       {canEdit && (
         <>
-          <IconButton icon={add} label={`Add to ${name}`} onClick={onAddItem} />
+          <IconButton
+            icon={IoAdd}
+            label={`Add to ${name}`}
+            onClick={onAddItem}
+          />
           <MoveButtons
             name={`category ${name}`}
             index={index}
@@ -49,7 +53,7 @@ export default function CategoryHeader({
             }
           />
           <IconButton
-            icon={createOutline}
+            icon={IoCreateOutline}
             label={`Edit category ${name}`}
             onClick={() => setIsEditing(true)}
           />

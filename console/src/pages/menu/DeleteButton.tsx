@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { trashOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoTrashOutline } from 'react-icons/io5';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { showToast } from '../../components/toasts';
@@ -34,7 +34,7 @@ export default function DeleteButton({
     <>
       <Button
         variant="ghost"
-        icon={trashOutline}
+        icon={IoTrashOutline}
         className={styles.deleteButton}
         onClick={() => setIsConfirming(true)}
       >

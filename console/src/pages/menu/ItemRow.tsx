@@ -1,10 +1,10 @@
-import {
-  chevronDown,
-  chevronUp,
-  createOutline,
-  imageOutline,
-} from 'ionicons/icons';
 import { memo, useState } from 'react';
+import {
+  IoChevronDown,
+  IoChevronUp,
+  IoCreateOutline,
+  IoImageOutline,
+} from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
 import { formatCents } from '../../../../core/money';
 import { formatCount } from '../../../../core/text';
@@ -50,7 +50,7 @@ function ItemRow({
         {item.imageUrl ? (
           <img src={buildImageUrl(item.imageUrl, 160)} alt="" loading="lazy" />
         ) : (
-          <Icon icon={imageOutline} />
+          <Icon icon={IoImageOutline} />
         )}
       </div>
       <div className={styles.summary}>
@@ -75,7 +75,7 @@ function ItemRow({
             onClick={() => setIsExpanded(!isExpanded)}
           >
             Options
-            <Icon icon={isExpanded ? chevronUp : chevronDown} size={16} />
+            <Icon icon={isExpanded ? IoChevronUp : IoChevronDown} size={16} />
           </Button>
         )}
         <AvailabilitySwitch item={item} />
@@ -94,7 +94,7 @@ function ItemRow({
         )}
         {canEdit && (
           <IconButton
-            icon={createOutline}
+            icon={IoCreateOutline}
             label={`Edit ${item.name}`}
             onClick={() => onOpenItem({ item, category: item.category })}
           />

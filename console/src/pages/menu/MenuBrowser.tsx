@@ -1,5 +1,5 @@
-import { searchOutline } from 'ionicons/icons';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { IoSearchOutline } from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
 import { groupByCategory } from '../../../../core/menuCategories';
 import { createTextFilter } from '../../../../core/text';
@@ -115,7 +115,7 @@ export default function MenuBrowser({
         </IncrementalList>
         {matchingItems.length === 0 && (
           <EmptyState
-            icon={searchOutline}
+            icon={IoSearchOutline}
             title="No items match"
             hint="Check the spelling, or try a shorter word."
           />

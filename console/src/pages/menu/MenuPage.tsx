@@ -1,10 +1,10 @@
-import {
-  add,
-  cloudUploadOutline,
-  downloadOutline,
-  restaurantOutline,
-} from 'ionicons/icons';
 import { useState } from 'react';
+import {
+  IoAdd,
+  IoCloudUploadOutline,
+  IoDownloadOutline,
+  IoRestaurantOutline,
+} from 'react-icons/io5';
 import { useMenu } from '../../api/menu';
 import { useExportMenu } from '../../api/menuFiles';
 import Button from '../../components/Button';
@@ -30,7 +30,7 @@ export default function MenuPage() {
     <>
       {items.length > 0 && (
         <Button
-          icon={downloadOutline}
+          icon={IoDownloadOutline}
           isLoading={menuExport.isPending}
           onClick={() =>
             menuExport.mutate(undefined, { onError: showErrorToast })
@@ -39,12 +39,12 @@ export default function MenuPage() {
           Export CSV
         </Button>
       )}
-      <Button icon={cloudUploadOutline} onClick={() => setIsImporting(true)}>
+      <Button icon={IoCloudUploadOutline} onClick={() => setIsImporting(true)}>
         Import CSV
       </Button>
       <Button
         variant="primary"
-        icon={add}
+        icon={IoAdd}
         onClick={() => setItemTarget({ category: '' })}
       >
         Add item
@@ -72,7 +72,7 @@ export default function MenuPage() {
             />
           ) : (
             <EmptyState
-              icon={restaurantOutline}
+              icon={IoRestaurantOutline}
               title="No items yet"
               hint={
                 canEdit

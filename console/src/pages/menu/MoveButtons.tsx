@@ -1,4 +1,5 @@
-import { arrowDown, arrowUp } from 'ionicons/icons';
+import type { IconType } from 'react-icons';
+import { IoArrowDown, IoArrowUp } from 'react-icons/io5';
 import IconButton from '../../components/IconButton';
 import styles from './Menu.module.css';
 
@@ -15,7 +16,11 @@ export default function MoveButtons({
   count,
   onMove,
 }: MoveButtonsProps) {
-  function renderButton(direction: string, icon: string, targetIndex: number) {
+  function renderButton(
+    direction: string,
+    icon: IconType,
+    targetIndex: number,
+  ) {
     const isInRange = targetIndex >= 0 && targetIndex < count;
     // Unlike `disabled`, aria-disabled keeps keyboard focus when a move reaches the end.
     return (
@@ -30,8 +35,8 @@ export default function MoveButtons({
 
   return (
     <div className={styles.moveButtons}>
-      {renderButton('up', arrowUp, index - 1)}
-      {renderButton('down', arrowDown, index + 1)}
+      {renderButton('up', IoArrowUp, index - 1)}
+      {renderButton('down', IoArrowDown, index + 1)}
     </div>
   );
 }

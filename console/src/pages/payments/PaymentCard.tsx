@@ -1,5 +1,5 @@
-import { refreshOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoRefreshOutline } from 'react-icons/io5';
 import type { AttentionPayment } from '../../../../core/api/paymentAttention';
 import { formatCents } from '../../../../core/money';
 import {
@@ -55,7 +55,7 @@ export default function PaymentCard({
           {nextAttemptAt && (
             <Button
               variant="primary"
-              icon={refreshOutline}
+              icon={IoRefreshOutline}
               isLoading={retry.isPending}
               onClick={retryPayment}
             >

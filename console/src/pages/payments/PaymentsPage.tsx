@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { checkmarkDoneOutline } from 'ionicons/icons';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { attentionPaymentsQuery } from '../../api/payments';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
@@ -21,7 +21,7 @@ export default function PaymentsPage() {
             ))
           ) : (
             <EmptyState
-              icon={checkmarkDoneOutline}
+              icon={IoCheckmarkDoneOutline}
               title="Nothing needs attention"
               hint="A charge, release or refund that keeps failing will be listed here."
             />

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { barChartOutline, downloadOutline } from 'ionicons/icons';
+import { IoBarChartOutline, IoDownloadOutline } from 'react-icons/io5';
 import type { SalesReport } from '../../../../core/api/reports';
 import { downloadPaymentsCsv, getSalesReportQuery } from '../../api/reports';
 import Button from '../../components/Button';
@@ -20,7 +20,7 @@ function ReportContent({ report }: { report: SalesReport }) {
   if (report.totals.orderCount === 0 && report.totals.refundCents === 0) {
     return (
       <EmptyState
-        icon={barChartOutline}
+        icon={IoBarChartOutline}
         title="No sales in this period"
         hint="An order counts once you accept it. Try a longer period."
       />
@@ -58,7 +58,7 @@ export default function ReportsPage() {
         <Row align="start">
           <DateRangePicker {...dateRange} />
           <Button
-            icon={downloadOutline}
+            icon={IoDownloadOutline}
             isLoading={download.isPending}
             onClick={() => download.mutate()}
           >

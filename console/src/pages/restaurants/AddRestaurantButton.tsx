@@ -1,5 +1,5 @@
-import { add } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoAdd } from 'react-icons/io5';
 import type { Airport } from '../../../../core/api/airports';
 import Button from '../../components/Button';
 import RestaurantDialog from './RestaurantDialog';
@@ -12,7 +12,7 @@ export default function AddRestaurantButton({
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
-      <Button variant="primary" icon={add} onClick={() => setIsAdding(true)}>
+      <Button variant="primary" icon={IoAdd} onClick={() => setIsAdding(true)}>
         Add restaurant
       </Button>
       {isAdding && (

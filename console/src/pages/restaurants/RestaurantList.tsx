@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { storefrontOutline } from 'ionicons/icons';
+import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import type {
   RestaurantListing,
@@ -77,7 +77,7 @@ export default function RestaurantList(search: RestaurantSearchQuery) {
       query={query}
       emptyState={
         <EmptyState
-          icon={storefrontOutline}
+          icon={IoStorefrontOutline}
           title={search.query ? 'No restaurants match' : 'No restaurants yet'}
           hint={
             search.query

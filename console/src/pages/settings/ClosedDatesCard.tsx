@@ -1,5 +1,5 @@
-import { add, closeOutline } from 'ionicons/icons';
 import { useController, useFormContext } from 'react-hook-form';
+import { IoAdd, IoCloseOutline } from 'react-icons/io5';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -34,13 +34,16 @@ export default function ClosedDatesCard() {
               }
             />
             <IconButton
-              icon={closeOutline}
+              icon={IoCloseOutline}
               label={`Remove date ${index + 1}`}
               onClick={() => field.onChange(field.value.toSpliced(index, 1))}
             />
           </Row>
         ))}
-        <Button icon={add} onClick={() => field.onChange([...field.value, ''])}>
+        <Button
+          icon={IoAdd}
+          onClick={() => field.onChange([...field.value, ''])}
+        >
           Add a date
         </Button>
       </Row>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { printOutline } from 'ionicons/icons';
 import { toDataURL } from 'qrcode';
+import { IoPrintOutline } from 'react-icons/io5';
 import { fetchMenuUrl } from '../../api/menu';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -41,7 +41,7 @@ export default function CounterSignCard() {
             <>
               {sign}
               <PrintArea>{sign}</PrintArea>
-              <Button icon={printOutline} onClick={() => window.print()}>
+              <Button icon={IoPrintOutline} onClick={() => window.print()}>
                 Print sign
               </Button>
               <a

@@ -1,4 +1,4 @@
-import { add, closeOutline } from 'ionicons/icons';
+import { IoAdd, IoCloseOutline } from 'react-icons/io5';
 import type { OpeningPeriod } from '../../../../core/api/restaurants';
 import { MAX_PERIODS_PER_DAY } from '../../../../core/api/restaurantSettings';
 import { WEEKDAY_NAMES } from '../../../../core/weekdays';
@@ -77,7 +77,7 @@ export default function DayHours({
             {renderTimeField(period, index, 'close')}
             {periods.length > 1 && (
               <IconButton
-                icon={closeOutline}
+                icon={IoCloseOutline}
                 label={`Remove ${dayName} period ${index + 1}`}
                 onClick={() => onChange(periods.toSpliced(index, 1))}
               />
@@ -89,7 +89,7 @@ export default function DayHours({
       {isOpen && (
         <Row gap={0}>
           <IconButton
-            icon={add}
+            icon={IoAdd}
             label={`Add a period on ${dayName}`}
             disabled={periods.length >= MAX_PERIODS_PER_DAY}
             onClick={() => onChange([...periods, { day, open: '', close: '' }])}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { peopleOutline, personAddOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { IoPeopleOutline, IoPersonAddOutline } from 'react-icons/io5';
 import type { StaffMember, StaffRole } from '../../../../core/api/staff';
 import { STAFF_ROLE_LABELS } from '../../../../core/staffRoles';
 import { getStaffMembersQuery, useRemoveStaffMember } from '../../api/staff';
@@ -74,7 +74,7 @@ export default function StaffList({
       actions={
         <Button
           variant="primary"
-          icon={personAddOutline}
+          icon={IoPersonAddOutline}
           onClick={() => setIsInviting(true)}
         >
           Invite
@@ -93,7 +93,7 @@ export default function StaffList({
             />
           ) : (
             <EmptyState
-              icon={peopleOutline}
+              icon={IoPeopleOutline}
               title="No staff yet"
               hint="Invite the manager first. They can then invite their own crew."
             />

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { documentTextOutline } from 'ionicons/icons';
+import { IoDocumentTextOutline } from 'react-icons/io5';
 import { MAX_IMPORT_MEGABYTES } from '../../../../../core/api/menuImport';
 import { readCsvFile } from '../../../api/menuFiles';
 import Dialog from '../../../components/Dialog';
@@ -31,7 +31,7 @@ export default function ImportDialog({ onClose }: { onClose: () => void }) {
     <Dialog title="Import a menu" onClose={onClose}>
       {fileRead.error && <Notice tone="error">{fileRead.error.message}</Notice>}
       <EmptyState
-        icon={documentTextOutline}
+        icon={IoDocumentTextOutline}
         title="Start from your spreadsheet or register"
         hint={`Save it as a CSV file of up to ${MAX_IMPORT_MEGABYTES} MB. Each row needs only a name and a price. You will see what changes before anything is saved.`}
         action={

@@ -1,5 +1,5 @@
-import { trashOutline } from 'ionicons/icons';
 import { useFormContext } from 'react-hook-form';
+import { IoTrashOutline } from 'react-icons/io5';
 import CheckboxField from '../../../components/CheckboxField';
 import IconButton from '../../../components/IconButton';
 import TextField from '../../../components/TextField';
@@ -70,7 +70,7 @@ export default function GroupFields({
             onMove={onMove}
           />
           <IconButton
-            icon={trashOutline}
+            icon={IoTrashOutline}
             label={`Remove ${name}`}
             onClick={onRemove}
           />

@@ -1,6 +1,6 @@
-import { add, copyOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { IoAdd, IoCopyOutline } from 'react-icons/io5';
 import { MAX_MODIFIER_GROUPS } from '../../../../../core/api/menuEditor';
 import type { MenuItem } from '../../../../../core/api/menus';
 import Button from '../../../components/Button';
@@ -42,13 +42,13 @@ export default function GroupList({ menuItems }: { menuItems: MenuItem[] }) {
           <Row>
             <Button
               variant="tinted"
-              icon={add}
+              icon={IoAdd}
               onClick={() => groups.append(BLANK_GROUP)}
             >
               Add option group
             </Button>
             {menuItems.some(item => item.modifierGroups.length > 0) && (
-              <Button icon={copyOutline} onClick={() => setIsCopying(true)}>
+              <Button icon={IoCopyOutline} onClick={() => setIsCopying(true)}>
                 Copy from another item
               </Button>
             )}

@@ -1,5 +1,5 @@
-import { add, closeOutline } from 'ionicons/icons';
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { IoAdd, IoCloseOutline } from 'react-icons/io5';
 import { MAX_GROUP_OPTIONS } from '../../../../../core/api/menuEditor';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
@@ -49,7 +49,7 @@ export default function OptionList({ groupIndex }: { groupIndex: number }) {
               onMove={targetIndex => options.move(index, targetIndex)}
             />
             <IconButton
-              icon={closeOutline}
+              icon={IoCloseOutline}
               label={`Remove option ${index + 1}`}
               disabled={optionCount === 1}
               onClick={() => options.remove(index)}
@@ -59,7 +59,7 @@ export default function OptionList({ groupIndex }: { groupIndex: number }) {
       ))}
       {optionCount < MAX_GROUP_OPTIONS && (
         <Row>
-          <Button icon={add} onClick={() => options.append(BLANK_OPTION)}>
+          <Button icon={IoAdd} onClick={() => options.append(BLANK_OPTION)}>
             Add option
           </Button>
         </Row>
