@@ -10,11 +10,13 @@ import { queryClient } from './api/queryClient';
 import Toaster from './components/Toaster';
 import { ROUTES } from './routes';
 import { applyPalette } from './styles/applyPalette';
+import { loadFonts } from './styles/loadFonts';
 
 const router = createBrowserRouter(ROUTES, {
   basename: `${CONSOLE_BASE_PATH}/`,
 });
 
+loadFonts();
 applyPalette();
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

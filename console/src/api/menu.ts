@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 import type {
   CategoryChanges,
   ItemChanges,
@@ -12,31 +12,57 @@ import type {
 } from '../../../core/api/restaurantSettings';
 import { client } from './client';
 import { queryClient } from './queryClient';
-import { getCatalogQueryKey } from './restaurants';
+import { getCatalogQueryKey, invalidateCatalog } from './restaurants';
 
-export function useMenu(restaurantId: string) {
-  return useQuery({
+export function getMenuQuery(restaurantId: string) {
+  const path = `/partner/restaurants/${restaurantId}/menu`;
+  return queryOptions({
     queryKey: [...getCatalogQueryKey(restaurantId), 'menu'],
-    queryFn: async () =>
-      (await client.get<Menu>(`/partner/restaurants/${restaurantId}/menu`))
-        .data,
+    queryFn: async ({ signal }) =>
+      (await client.get<Menu>(path, { signal })).data,
   });
 }
 
-/** Stays pending until the restaurant and its menu are refetched, so a control can show `variables` until then. */
+/**
+ * Stays pending until `onSuccess` has updated the cache, so a control can show
+ * `variables` until then. By default that takes a refetch of the restaurant and its menu.
+ */
 export function useCatalogMutation<Variables, Data>(
   restaurantId: string,
   sendRequest: (variables: Variables) => Promise<{ data: Data }>,
+  onSuccess: (data: Data) => unknown = () => invalidateCatalog(restaurantId),
 ) {
   return useMutation({
     // Mutations that share a scope are sent in order, so the last tap wins.
     scope: { id: restaurantId },
     mutationFn: async (variables: Variables) =>
       (await sendRequest(variables)).data,
-    onSuccess: () =>
-      queryClient.invalidateQueries({
-        queryKey: getCatalogQueryKey(restaurantId),
-      }),
+    onSuccess,
+  });
+}
+
+/** An item that changed category is left to the refetch, which has its new position. */
+function replaceItem(menu: Menu, savedItem: MenuItem): Menu {
+  const items = menu.items.map(item =>
+    item.id === savedItem.id && item.category === savedItem.category
+      ? savedItem
+      : item,
+  );
+  return { ...menu, items };
+}
+
+/** Caches the item that the server returns, so the next mutation does not wait for the whole menu. */
+function useItemMutation<Variables>(
+  restaurantId: string,
+  sendRequest: (variables: Variables) => Promise<{ data: MenuItem }>,
+) {
+  return useCatalogMutation(restaurantId, sendRequest, savedItem => {
+    queryClient.setQueryData(
+      getMenuQuery(restaurantId).queryKey,
+      menu => menu && replaceItem(menu, savedItem),
+    );
+    // This also cancels a fetch that started before the change.
+    void invalidateCatalog(restaurantId);
   });
 }
 
@@ -53,7 +79,7 @@ export function useCreateItem(restaurantId: string) {
 }
 
 export function useUpdateItem(restaurantId: string) {
-  return useCatalogMutation(
+  return useItemMutation(
     restaurantId,
     ({ itemId, changes }: { itemId: string; changes: ItemChanges }) =>
       client.patch<MenuItem>(`/partner/items/${itemId}`, changes),
@@ -67,7 +93,7 @@ interface OptionChange {
 }
 
 export function useUpdateOption(restaurantId: string) {
-  return useCatalogMutation(
+  return useItemMutation(
     restaurantId,
     ({ itemId, optionId, soldOut }: OptionChange) =>
       client.patch<MenuItem>(

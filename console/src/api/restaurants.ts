@@ -8,13 +8,19 @@ import type {
 import { MINUTE_MS } from '../../../core/time';
 import { client } from './client';
 import { createPagedQuery } from './paging';
-import { invalidateResource } from './queryClient';
+import { invalidateResource, queryClient } from './queryClient';
 
 const RESTAURANTS_KEY = 'restaurants';
 
 /** The prefix of every query on a restaurant's settings or menu. A live change invalidates them all. */
 export function getCatalogQueryKey(restaurantId: string) {
   return ['catalog', restaurantId] as const;
+}
+
+export function invalidateCatalog(restaurantId: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: getCatalogQueryKey(restaurantId),
+  });
 }
 
 export function getRestaurantQuery(restaurantId: string) {

@@ -16,7 +16,7 @@
 
 .group .option[aria-pressed='true'] {
   border-color: var(--error-text);
-  background: var(--error-tint);
+  background-color: var(--error-tint);
   color: var(--error-text);
   text-decoration: line-through;
 }

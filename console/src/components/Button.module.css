@@ -10,7 +10,6 @@
   border-radius: var(--radius-control);
   font-weight: 600;
   white-space: nowrap;
-  transition: filter 150ms, background-color 150ms;
 }
 
 :where(.button) {
@@ -18,16 +17,16 @@
 }
 
 .button:hover {
-  filter: brightness(0.98);
+  background-image: linear-gradient(rgb(0 0 0 / 2%) 0 0);
 }
 
 .button:active {
-  filter: brightness(0.88);
+  background-image: linear-gradient(rgb(0 0 0 / 12%) 0 0);
 }
 
 .button:disabled {
   opacity: 0.45;
-  filter: none;
+  background-image: none;
   cursor: not-allowed;
 }
 
@@ -53,7 +52,7 @@
 }
 
 .ghost:hover {
-  background: var(--divider);
+  background-color: var(--divider);
 }
 
 .danger {

@@ -97,10 +97,6 @@
   background: var(--page);
 }
 
-.table td > button[data-row-action] {
-  filter: none;
-}
-
 .table [data-row-action]::after {
   content: '';
   position: absolute;

@@ -41,9 +41,20 @@ function getDueTime(order: Order): number {
   );
 }
 
-/** Each column lists its most urgent order first. */
+/** The most urgent order is first. */
+export function sortByUrgency(orders: Iterable<Order>): Order[] {
+  return Array.from(orders, order => ({ order, dueTime: getDueTime(order) }))
+    .sort(
+      (a, b) =>
+        a.dueTime - b.dueTime ||
+        Date.parse(a.order.createdAt) - Date.parse(b.order.createdAt),
+    )
+    .map(({ order }) => order);
+}
+
+/** Omits the orders that are no longer active, and keeps the sequence of the rest. */
 export function groupOrdersByColumn(
-  orders: Iterable<Order>,
+  orders: Order[],
   now: number,
 ): Record<BoardColumnName, Order[]> {
   const columns: Record<BoardColumnName, Order[]> = {
@@ -52,13 +63,7 @@ export function groupOrdersByColumn(
     preparing: [],
     ready: [],
   };
-  const activeOrders = [...orders]
-    .filter(order => isOrderActive(order, now))
-    .sort(
-      (a, b) =>
-        getDueTime(a) - getDueTime(b) ||
-        Date.parse(a.createdAt) - Date.parse(b.createdAt),
-    );
+  const activeOrders = orders.filter(order => isOrderActive(order, now));
   for (const order of activeOrders) {
     columns[getBoardColumn(order, now)].push(order);
   }

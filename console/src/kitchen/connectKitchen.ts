@@ -4,7 +4,7 @@ import { isOrderActive } from '../../../core/orderStatus';
 import { API_URL } from '../api/client';
 import { fetchOpenOrders, fetchOrder } from '../api/orders';
 import { queryClient } from '../api/queryClient';
-import { getCatalogQueryKey } from '../api/restaurants';
+import { invalidateCatalog } from '../api/restaurants';
 import { getNow } from '../api/serverClock';
 import { staffAccessQuery } from '../api/staff';
 import type { KitchenStore } from './kitchenStore';
@@ -72,9 +72,7 @@ export function connectKitchen(
       void synchronizeBoard();
     }
     if (message.type === 'subscribed' || message.type === 'restaurant') {
-      void queryClient.invalidateQueries({
-        queryKey: getCatalogQueryKey(restaurantId),
-      });
+      void invalidateCatalog(restaurantId);
     }
   }
 

@@ -13,7 +13,7 @@ import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import RestaurantPickerDialog from '../../components/RestaurantPickerDialog';
 import Row from '../../components/Row';
-import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
+import { getLocalTimezone } from '../../shell/localTimezone';
 
 const COLUMNS: TableColumn<AuditEvent>[] = [
   {
@@ -24,7 +24,9 @@ const COLUMNS: TableColumn<AuditEvent>[] = [
           {isAutomatic ? 'Preboard' : actorEmail ?? 'Deleted account'}
         </strong>
         <small>
-          <time>{formatDateTime(createdAt, timezone ?? LOCAL_TIMEZONE)}</time>
+          <time>
+            {formatDateTime(createdAt, timezone ?? getLocalTimezone())}
+          </time>
         </small>
       </>
     ),

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useMemo } from 'react';
 import {
   IoBagCheckOutline,
   IoCalendarOutline,
@@ -6,14 +6,19 @@ import {
   IoNotificationsOutline,
 } from 'react-icons/io5';
 import Icon from '../../components/Icon';
+import IncrementalList from '../../components/IncrementalList';
 import Skeleton from '../../components/Skeleton';
 import { useClock } from '../../hooks/useClock';
-import { BOARD_COLUMNS, groupOrdersByColumn } from '../../kitchen/boardColumns';
+import {
+  BOARD_COLUMNS,
+  groupOrdersByColumn,
+  sortByUrgency,
+} from '../../kitchen/boardColumns';
 import { useKitchen } from '../../kitchen/useKitchen';
 import styles from './Board.module.css';
 import OrderCard, { type OrderSelection } from './OrderCard';
 
-const INITIAL_CARD_COUNT = 6;
+const PAGE_SIZE = 3;
 
 const COLUMN_CONTENT = {
   new: {
@@ -46,11 +51,11 @@ export default function BoardColumns({ onSelect }: BoardColumnsProps) {
   const now = useClock(time => time);
   const hasLoaded = useKitchen(state => state.hasLoaded);
   const ordersById = useKitchen(state => state.ordersById);
-  const ordersByColumn = groupOrdersByColumn(ordersById.values(), now);
-  // The top of each column paints first; a full board's other cards render in the background.
-  const cardLimit = useDeferredValue(hasLoaded, false)
-    ? Infinity
-    : INITIAL_CARD_COUNT;
+  const sortedOrders = useMemo(
+    () => sortByUrgency(ordersById.values()),
+    [ordersById],
+  );
+  const ordersByColumn = groupOrdersByColumn(sortedOrders, now);
 
   return (
     <div className={styles.columns}>
@@ -73,14 +78,18 @@ export default function BoardColumns({ onSelect }: BoardColumnsProps) {
               )}
             </h2>
             <div className={styles.cards}>
-              {orders.slice(0, cardLimit).map(order => (
-                <OrderCard
-                  key={order.id}
-                  order={order}
-                  column={column}
-                  onSelect={onSelect}
-                />
-              ))}
+              <IncrementalList items={orders} pageSize={PAGE_SIZE}>
+                {visibleOrders =>
+                  visibleOrders.map(order => (
+                    <OrderCard
+                      key={order.id}
+                      order={order}
+                      column={column}
+                      onSelect={onSelect}
+                    />
+                  ))
+                }
+              </IncrementalList>
               {!hasLoaded && <Skeleton />}
               {hasLoaded && orders.length === 0 && (
                 <p className={styles.emptyHint}>{emptyHint}</p>

@@ -1,18 +1,19 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useState } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
-import { createTextFilter } from '../../../../core/text';
-import { useMenu } from '../../api/menu';
+import { getMenuQuery } from '../../api/menu';
 import CheckboxField from '../../components/CheckboxField';
 import Dialog from '../../components/Dialog';
 import EmptyState from '../../components/EmptyState';
-import Notice from '../../components/Notice';
+import IncrementalList from '../../components/IncrementalList';
 import QueryState from '../../components/QueryState';
 import SearchField from '../../components/SearchField';
+import { useTextFilter } from '../../hooks/useTextFilter';
 import styles from './SoldOut.module.css';
 import SoldOutRow from './SoldOutRow';
 
-const MAX_VISIBLE_ITEMS = 60;
+const PAGE_SIZE = 4;
 
 function listItemAndOptions(item: MenuItem) {
   return [item, ...item.modifierGroups.flatMap(group => group.options)];
@@ -23,16 +24,8 @@ function getSearchText(item: MenuItem): string {
   return [item.category, ...names].join(' ');
 }
 
-function filterItems(
-  items: MenuItem[],
-  query: string,
-  isSoldOutOnly: boolean,
-): MenuItem[] {
-  const filterByText = createTextFilter(items, getSearchText);
-  return filterByText(query).filter(
-    item =>
-      !isSoldOutOnly || listItemAndOptions(item).some(({ soldOut }) => soldOut),
-  );
+function hasSoldOutEntry(item: MenuItem): boolean {
+  return listItemAndOptions(item).some(({ soldOut }) => soldOut);
 }
 
 interface SoldOutDialogProps {
@@ -44,14 +37,18 @@ export default function SoldOutDialog({
   restaurantId,
   onClose,
 }: SoldOutDialogProps) {
-  const menuQuery = useMenu(restaurantId);
+  const menuQuery = useQuery(getMenuQuery(restaurantId));
   const [searchText, setSearchText] = useState('');
   const [isSoldOutOnly, setIsSoldOutOnly] = useState(false);
   const query = useDeferredValue(searchText);
-  const items = useMemo(
-    () => filterItems(menuQuery.data?.items ?? [], query, isSoldOutOnly),
-    [menuQuery.data, query, isSoldOutOnly],
+  const matchingItems = useTextFilter(
+    menuQuery.data?.items ?? [],
+    getSearchText,
+    query,
   );
+  const items = isSoldOutOnly
+    ? matchingItems.filter(hasSoldOutEntry)
+    : matchingItems;
 
   return (
     <Dialog
@@ -75,11 +72,15 @@ export default function SoldOutDialog({
         <QueryState query={menuQuery}>
           {() =>
             items.length > 0 ? (
-              <ul>
-                {items.slice(0, MAX_VISIBLE_ITEMS).map(item => (
-                  <SoldOutRow key={item.id} item={item} />
-                ))}
-              </ul>
+              <IncrementalList key={query} items={items} pageSize={PAGE_SIZE}>
+                {visibleItems => (
+                  <ul>
+                    {visibleItems.map(item => (
+                      <SoldOutRow key={item.id} item={item} />
+                    ))}
+                  </ul>
+                )}
+              </IncrementalList>
             ) : (
               <EmptyState
                 icon={IoSearchOutline}
@@ -89,12 +90,6 @@ export default function SoldOutDialog({
             )
           }
         </QueryState>
-        {items.length > MAX_VISIBLE_ITEMS && (
-          <Notice tone="info">
-            Showing {MAX_VISIBLE_ITEMS} of {items.length} items. Search to find
-            the others.
-          </Notice>
-        )}
       </div>
     </Dialog>
   );

@@ -8,7 +8,7 @@ import FieldGroup from '../../components/FieldGroup';
 import FormDialog from '../../components/FormDialog';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
-import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
+import { getLocalTimezone } from '../../shell/localTimezone';
 import {
   convertCouponToForm,
   couponFormSchema,
@@ -83,7 +83,7 @@ export default function CouponDialog({ coupon, onClose }: CouponDialogProps) {
         />
         <TextField
           label="Expires"
-          hint={`In your time zone, ${LOCAL_TIMEZONE}.`}
+          hint={`In your time zone, ${getLocalTimezone()}.`}
           type="datetime-local"
           error={errors.expiresAt?.message}
           {...register('expiresAt')}

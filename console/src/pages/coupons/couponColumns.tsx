@@ -10,7 +10,7 @@ import Badge from '../../components/Badge';
 import type { TableColumn } from '../../components/DataTable';
 import Switch from '../../components/Switch';
 import { showErrorToast } from '../../components/toasts';
-import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
+import { getLocalTimezone } from '../../shell/localTimezone';
 
 function ActiveSwitch({ coupon }: { coupon: Coupon }) {
   const saving = useSaveCoupon('replace');
@@ -74,7 +74,8 @@ export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   },
   {
     header: 'Expires',
-    renderCell: ({ expiresAt }) => formatDateTime(expiresAt, LOCAL_TIMEZONE),
+    renderCell: ({ expiresAt }) =>
+      formatDateTime(expiresAt, getLocalTimezone()),
   },
   {
     header: 'Status',

@@ -10,7 +10,7 @@ import { restaurantSummarySchema } from '../../../../core/api/staff';
 import { formatDecimalAmount } from '../../../../core/money';
 import { getNow } from '../../api/serverClock';
 import { dollarsTextSchema } from '../../forms/amountSchemas';
-import { LOCAL_TIMEZONE } from '../../shell/localTimezone';
+import { getLocalTimezone } from '../../shell/localTimezone';
 
 const DEFAULT_LIFETIME_DAYS = 30;
 const VALUE_MESSAGES = {
@@ -32,7 +32,7 @@ export const couponFormSchema = couponSchema
       .pipe(dollarsTextSchema),
     expiresAt: z.iso
       .datetime({ local: true, error: 'Enter a date and a time.' })
-      .transform(text => moment.tz(text, LOCAL_TIMEZONE).toISOString()),
+      .transform(text => moment.tz(text, getLocalTimezone()).toISOString()),
     restaurants: z.array(restaurantSummarySchema).nullable(),
   })
   .transform(({ restaurants, ...fields }, context) => {
@@ -63,7 +63,7 @@ function formatExpiry(expiry: moment.Moment): string {
 
 export function createEmptyCouponForm(): CouponFormValues {
   const expiry = moment
-    .tz(getNow(), LOCAL_TIMEZONE)
+    .tz(getNow(), getLocalTimezone())
     .add(DEFAULT_LIFETIME_DAYS, 'days')
     .endOf('day');
   return {
@@ -91,6 +91,6 @@ export function convertCouponToForm({
         : formatDecimalAmount(coupon.value),
     minSubtotalCents: formatDecimalAmount(coupon.minSubtotalCents),
     restaurants: restaurantIds && coupon.restaurants,
-    expiresAt: formatExpiry(moment.tz(coupon.expiresAt, LOCAL_TIMEZONE)),
+    expiresAt: formatExpiry(moment.tz(coupon.expiresAt, getLocalTimezone())),
   };
 }

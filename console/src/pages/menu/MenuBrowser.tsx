@@ -1,16 +1,23 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
 import { groupByCategory } from '../../../../core/menuCategories';
-import { createTextFilter } from '../../../../core/text';
 import EmptyState from '../../components/EmptyState';
+import IncrementalList from '../../components/IncrementalList';
 import SearchField from '../../components/SearchField';
 import Stack from '../../components/Stack';
+import { useTextFilter } from '../../hooks/useTextFilter';
+import CategoryFilter from './CategoryFilter';
 import CategoryHeader from './CategoryHeader';
-import IncrementalList from './IncrementalList';
 import type { ItemDialogTarget } from './item/ItemDialog';
 import ItemRow from './ItemRow';
 import styles from './Menu.module.css';
+
+const PAGE_SIZE = 7;
+
+function getItemName(item: MenuItem): string {
+  return item.name;
+}
 
 interface MenuBrowserProps {
   items: MenuItem[];
@@ -31,29 +38,21 @@ export default function MenuBrowser({
   const selectedCategory = query
     ? undefined
     : categories.find(({ name }) => name === selectedName);
-  const filterItems = useMemo(
-    () => createTextFilter(items, item => item.name),
-    [items],
-  );
-  const matchingItems = useMemo(
-    () => (query ? filterItems(query) : selectedCategory?.items ?? items),
-    [items, filterItems, query, selectedCategory],
-  );
+  const matchingItems = useTextFilter(items, getItemName, query);
+  const selectCategory = useCallback((name: string | undefined) => {
+    setSelectedName(name);
+    setSearchText('');
+  }, []);
 
   function renderFilter(name: string | undefined, itemCount: number) {
     return (
-      <button
+      <CategoryFilter
         key={name}
-        type="button"
-        className={styles.filter}
-        aria-pressed={name === selectedCategory?.name}
-        onClick={() => {
-          setSelectedName(name);
-          setSearchText('');
-        }}
-      >
-        <span>{name ?? 'All items'}</span> <small>{itemCount}</small>
-      </button>
+        name={name}
+        itemCount={itemCount}
+        isSelected={name === selectedCategory?.name}
+        onSelect={selectCategory}
+      />
     );
   }
 
@@ -105,7 +104,8 @@ export default function MenuBrowser({
       <Stack>
         <IncrementalList
           key={selectedCategory?.name ?? query}
-          items={matchingItems}
+          items={selectedCategory?.items ?? matchingItems}
+          pageSize={PAGE_SIZE}
         >
           {visibleItems =>
             groupByCategory(visibleItems).map(category =>

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   IoAdd,
@@ -5,7 +6,7 @@ import {
   IoDownloadOutline,
   IoRestaurantOutline,
 } from 'react-icons/io5';
-import { useMenu } from '../../api/menu';
+import { getMenuQuery } from '../../api/menu';
 import { useExportMenu } from '../../api/menuFiles';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -19,7 +20,7 @@ import MenuBrowser from './MenuBrowser';
 
 export default function MenuPage() {
   const { restaurant, role } = useCurrentRestaurant();
-  const menuQuery = useMenu(restaurant.id);
+  const menuQuery = useQuery(getMenuQuery(restaurant.id));
   const menuExport = useExportMenu(restaurant);
   const [itemTarget, setItemTarget] = useState<ItemDialogTarget | null>(null);
   const [isImporting, setIsImporting] = useState(false);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useUpdateRestaurant } from '../../api/menu';
 import { IMAGE_UPLOAD_KEY } from '../../api/menuFiles';
+import Deferred from '../../components/Deferred';
 import Page from '../../components/Page';
 import Stack from '../../components/Stack';
 import { showToast } from '../../components/toasts';
@@ -66,9 +67,11 @@ export default function SettingsPage() {
               <Stack>
                 <ProfileCard />
                 <OrderingCard />
-                <HoursCard />
-                <ClosedDatesCard />
-                <PickupCard />
+                <Deferred>
+                  <HoursCard />
+                  <ClosedDatesCard />
+                  <PickupCard />
+                </Deferred>
               </Stack>
             </fieldset>
             {isDirty && (

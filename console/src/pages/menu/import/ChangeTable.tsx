@@ -3,7 +3,7 @@ import { formatCents } from '../../../../../core/money';
 import Badge from '../../../components/Badge';
 import DataTable, { type TableColumn } from '../../../components/DataTable';
 import Notice from '../../../components/Notice';
-import IncrementalList from '../IncrementalList';
+import IncrementalList from '../../../components/IncrementalList';
 
 type ImportedItem = MenuImport['items'][number];
 

@@ -2,7 +2,7 @@ import type { ImportProblem } from '../../../../../core/api/menuImport';
 import { formatCount } from '../../../../../core/text';
 import DataTable, { type TableColumn } from '../../../components/DataTable';
 import Notice from '../../../components/Notice';
-import IncrementalList from '../IncrementalList';
+import IncrementalList from '../../../components/IncrementalList';
 
 const COLUMNS: TableColumn<ImportProblem>[] = [
   {

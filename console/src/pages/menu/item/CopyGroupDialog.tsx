@@ -1,8 +1,8 @@
 import type { MenuItem, ModifierGroup } from '../../../../../core/api/menus';
 import { formatCents } from '../../../../../core/money';
 import Dialog from '../../../components/Dialog';
+import IncrementalList from '../../../components/IncrementalList';
 import Stack from '../../../components/Stack';
-import IncrementalList from '../IncrementalList';
 import styles from './ItemDialog.module.css';
 
 interface CopyGroupDialogProps {
