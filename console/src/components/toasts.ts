@@ -7,8 +7,14 @@ interface Toast {
   message: string;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({
+interface ToastState {
+  toast: Toast | null;
+  screenReaderMessage: string;
+}
+
+export const useToastStore = create<ToastState>(() => ({
   toast: null,
+  screenReaderMessage: '',
 }));
 
 let dismissTimer: number | undefined;
@@ -23,6 +29,11 @@ export function showToast(
     () => useToastStore.setState({ toast: null }),
     TOAST_DURATIONS_MS[tone],
   );
+}
+
+/** For a change that is plain to see, and needs no toast. */
+export function announceToScreenReader(screenReaderMessage: string): void {
+  useToastStore.setState({ screenReaderMessage });
 }
 
 export function showErrorToast(error: Error): void {

@@ -1,4 +1,4 @@
-import type { MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent } from 'react';
 import type { Order } from '../../../core/api/orders';
 import Button, { type ButtonProps } from '../components/Button';
 import { useAdvanceOrder } from './useOrderActions';
@@ -17,6 +17,13 @@ interface AdvanceButtonProps {
   status: ForwardStatus;
   variant?: ButtonProps['variant'];
   onSuccess?: () => void;
+}
+
+/** The focus passes to the next card's button, so a held Enter would advance every order. */
+function ignoreRepeatedEnter(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && event.repeat) {
+    event.preventDefault();
+  }
 }
 
 export default function AdvanceButton({
@@ -39,6 +46,7 @@ export default function AdvanceButton({
       variant={variant}
       isLoading={statusChange.isPending}
       onClick={handleClick}
+      onKeyDown={ignoreRepeatedEnter}
     >
       {ACTION_LABELS[status]}
     </Button>

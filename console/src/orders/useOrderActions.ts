@@ -1,9 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Order } from '../../../core/api/orders';
-import type { OrderStatus } from '../../../core/orderStatus';
+import {
+  ORDER_STATUS_LABELS,
+  type OrderStatus,
+} from '../../../core/orderStatus';
 import { formatTime } from '../../../core/time';
 import { changeOrderStatus, delayOrder } from '../api/orders';
-import { showErrorToast, showToast } from '../components/toasts';
+import {
+  announceToScreenReader,
+  showErrorToast,
+  showToast,
+} from '../components/toasts';
 import { useKitchen } from '../kitchen/useKitchen';
 
 export function useAdvanceOrder(order: Order, onAdvanced?: () => void) {
@@ -15,6 +22,12 @@ export function useAdvanceOrder(order: Order, onAdvanced?: () => void) {
       onAdvanced?.();
       if (changedOrder.status === 'collected') {
         showToast(`Order ${order.pickupCode} was handed over.`);
+      } else {
+        announceToScreenReader(
+          `Order ${order.pickupCode}: ${
+            ORDER_STATUS_LABELS[changedOrder.status]
+          }`,
+        );
       }
     },
     onError: showErrorToast,

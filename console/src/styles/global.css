@@ -42,6 +42,7 @@
   --shadow-card: 0 2px 8px rgb(0 0 0 / 6%);
   --shadow-floating: 0 4px 20px rgb(0 0 0 / 18%);
   --target-size: 44px;
+  --focus-outline: 3px solid var(--info-text);
   --control-border: color-mix(in srgb, var(--secondary) 70%, var(--surface));
   color-scheme: light;
   accent-color: var(--brand-fill);
@@ -124,7 +125,7 @@ a {
 }
 
 :focus-visible {
-  outline: 3px solid var(--info-text);
+  outline: var(--focus-outline);
   outline-offset: 2px;
 }
 

@@ -2,7 +2,6 @@
   display: flex;
   flex-direction: column;
   height: 100%;
-  min-height: 420px;
 }
 
 .toolbar {
@@ -34,7 +33,7 @@
 }
 
 .control output {
-  min-width: 96px;
+  min-width: 6rem;
   line-height: 1.2;
   text-align: center;
 }
@@ -52,7 +51,7 @@
 }
 
 .handOver input {
-  width: 176px;
+  width: 11rem;
 }
 
 .handOver input:not(:placeholder-shown) {
@@ -64,8 +63,8 @@
 .columns {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / repeat(4, minmax(240px, 1fr));
-  min-height: 0;
+  grid-template: minmax(0, 1fr) / repeat(4, minmax(15rem, 1fr));
+  min-height: 20rem;
   padding: 0 10px;
   overflow-x: auto;
 }
@@ -106,7 +105,7 @@
 }
 
 .orderCount {
-  min-width: 28px;
+  min-width: 2em;
   margin-left: auto;
   padding: 3px 8px;
   border-radius: 20px;
@@ -128,6 +127,7 @@
   gap: 12px;
   padding: 12px 6px 16px;
   overflow-y: auto;
+  scroll-padding: 12px 0 2.5rem;
   scrollbar-width: thin;
 }
 
@@ -139,6 +139,19 @@
   text-align: center;
 }
 
+.keyboardHint {
+  display: none;
+  padding: 4px 16px;
+  border-top: 1px solid var(--border);
+  background: var(--surface);
+  color: var(--secondary);
+  font-size: 0.75rem;
+}
+
+.columns:has(:focus-visible) + .keyboardHint {
+  display: block;
+}
+
 .cameraPreview {
   width: 100%;
   aspect-ratio: 4 / 3;
@@ -148,14 +161,14 @@
 }
 
 /* A tablet held upright shows the four columns as two rows. */
-@media (min-width: 560px) and (max-width: 979px) and (orientation: portrait) {
+@media (min-width: 35em) and (max-width: 61.25em) and (orientation: portrait) {
   .columns {
     grid-template: repeat(2, minmax(0, 1fr)) / repeat(2, minmax(0, 1fr));
     row-gap: 8px;
   }
 }
 
-@media (max-width: 979px) {
+@media (max-width: 61.25em) {
   .handOver {
     margin-left: 0;
   }

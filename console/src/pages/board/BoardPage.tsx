@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { IoVolumeHighOutline, IoVolumeMuteOutline } from 'react-icons/io5';
 import DocumentTitle from '../../components/DocumentTitle';
 import IconButton from '../../components/IconButton';
@@ -7,6 +7,7 @@ import EndOrderDialog from '../../orders/EndOrderDialog';
 import OrderDialog from '../../orders/OrderDialog';
 import styles from './Board.module.css';
 import BoardColumns from './BoardColumns';
+import { handleArrowKey, recoverLostFocus } from './cardFocus';
 import HandOverForm from './HandOverForm';
 import type { OrderSelection } from './OrderCard';
 import RushControls from './RushControls';
@@ -14,6 +15,12 @@ import RushControls from './RushControls';
 export default function BoardPage() {
   const isSoundOn = useIsSoundOn();
   const [selection, setSelection] = useState<OrderSelection | null>(null);
+
+  useEffect(() => {
+    document.addEventListener('keydown', handleArrowKey);
+    return () => document.removeEventListener('keydown', handleArrowKey);
+  }, []);
+  useEffect(() => (selection ? recoverLostFocus : undefined), [selection]);
 
   // A slow request may ask to close its dialog after another one has been opened.
   function closeDialog() {
@@ -39,6 +46,9 @@ export default function BoardPage() {
         />
       </div>
       <BoardColumns onSelect={setSelection} />
+      <p className={styles.keyboardHint}>
+        Arrow keys move between orders. Type a pickup code to hand one over.
+      </p>
       {selection?.intent === 'reject' && (
         <EndOrderDialog order={selection.order} onClose={closeDialog} />
       )}

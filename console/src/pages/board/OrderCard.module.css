@@ -37,6 +37,9 @@
 }
 
 .pickupCode {
+  min-height: var(--target-size);
+  margin: calc((1lh - var(--target-size)) / 2) 0;
+  outline: none;
   font-size: 1.125rem;
   font-weight: 800;
   letter-spacing: 0.03em;
@@ -47,6 +50,12 @@
   content: '';
   position: absolute;
   inset: 0;
+  border-radius: calc(var(--radius-card) - 2px);
+}
+
+.pickupCode:focus-visible::after {
+  outline: var(--focus-outline);
+  outline-offset: -3px;
 }
 
 .countdown {
@@ -82,7 +91,7 @@
 }
 
 .actions > button {
-  min-width: 72px;
+  min-width: 4.5rem;
   padding: 0 8px;
 }
 

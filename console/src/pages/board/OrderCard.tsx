@@ -8,6 +8,7 @@ import {
 import AdvanceButton from '../../orders/AdvanceButton';
 import DelayButton from '../../orders/DelayButton';
 import OrderLines from '../../orders/OrderLines';
+import { transferCardFocus } from './cardFocus';
 import styles from './OrderCard.module.css';
 import { DueTime, UrgencyBadge } from './OrderTiming';
 
@@ -57,9 +58,14 @@ function CardActions({ order, column, onSelect }: OrderCardProps) {
   }
 }
 
+function transferFocusOnRemoval(card: HTMLElement) {
+  return () => transferCardFocus(card);
+}
+
 function OrderCard({ order, column, onSelect }: OrderCardProps) {
   return (
     <article
+      ref={transferFocusOnRemoval}
       aria-label={`Order ${order.pickupCode}`}
       className={styles.card}
       data-column={column}
