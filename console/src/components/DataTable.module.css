@@ -8,7 +8,7 @@
 
 .table {
   width: 100%;
-  min-width: 680px;
+  min-width: 42.5rem;
   border-collapse: collapse;
 }
 
@@ -35,7 +35,7 @@
 }
 
 .table td {
-  max-width: 420px;
+  max-width: 26.25rem;
   height: 52px;
   border-top: 1px solid var(--divider);
 }

@@ -20,15 +20,15 @@
 }
 
 .small {
-  width: 460px;
+  width: 28.75rem;
 }
 
 .medium {
-  width: 620px;
+  width: 38.75rem;
 }
 
 .large {
-  width: 880px;
+  width: 55rem;
 }
 
 .header {

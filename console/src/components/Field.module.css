@@ -93,14 +93,15 @@ textarea.control {
 .search {
   position: relative;
   flex: 1;
-  min-width: min(100%, 280px);
+  min-width: min(100%, 17.5rem);
   color: var(--secondary);
 }
 
 .search svg {
   position: absolute;
-  top: 12px;
+  top: 50%;
   left: 12px;
+  translate: 0 -50%;
   pointer-events: none;
 }
 

@@ -17,7 +17,7 @@
   gap: 16px;
 }
 
-@media (max-width: 640px) {
+@media (max-width: 40em) {
   .columns {
     grid-auto-flow: row;
   }

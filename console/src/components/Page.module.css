@@ -7,7 +7,7 @@
 }
 
 .page {
-  max-width: 1200px;
+  max-width: 75rem;
   margin: 0 auto;
   padding: 24px 24px 48px;
 }
@@ -27,7 +27,7 @@
 }
 
 .heading {
-  flex: 1 1 240px;
+  flex: 1 1 15rem;
   min-width: 0;
 }
 

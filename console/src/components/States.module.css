@@ -22,7 +22,7 @@
 }
 
 .emptyHint {
-  max-width: 400px;
+  max-width: 25rem;
   margin: 8px 0 20px;
   text-wrap: balance;
   color: var(--secondary);

@@ -11,7 +11,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  max-width: 560px;
+  max-width: 35rem;
   padding: 14px 20px 14px 16px;
   border-radius: var(--radius-card);
   background: var(--heading);

@@ -1,6 +1,6 @@
 .details {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 330px;
+  grid-template-columns: minmax(0, 1fr) 20.625rem;
   align-items: start;
   gap: 24px;
 }
@@ -70,7 +70,7 @@
   letter-spacing: 0.05em;
 }
 
-@media (max-width: 720px) {
+@media (max-width: 45em) {
   .details {
     grid-template-columns: minmax(0, 1fr);
   }

@@ -12,7 +12,7 @@
 
 .quantity {
   flex: none;
-  min-width: 28px;
+  min-width: 2em;
   padding: 1px 4px;
   border-radius: var(--radius-badge);
   background: var(--divider);

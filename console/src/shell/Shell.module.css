@@ -48,11 +48,16 @@
   align-items: center;
   gap: 12px;
   min-width: 0;
-  max-width: 260px;
+  max-width: 16.25rem;
   min-height: var(--target-size);
   padding-right: 12px;
   color: var(--heading);
   white-space: nowrap;
+}
+
+.switcher > strong {
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 button.switcher {
@@ -100,28 +105,45 @@ button.switcher {
 }
 
 .email {
-  max-width: 220px;
+  max-width: 13.75rem;
   overflow: hidden;
   color: var(--secondary);
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 
-@media (max-width: 1360px) {
+@media (max-width: 85em) {
   .wideOnly,
   .email {
     display: none;
   }
 }
 
-@media (max-width: 940px) {
+@media (max-width: 58.75em) {
   .header {
     flex-wrap: wrap;
   }
 
+  .switcher {
+    flex: 1;
+    max-width: max-content;
+  }
+
   .navigation {
+    flex-wrap: wrap;
     order: 1;
     width: 100%;
-    overflow-x: auto;
+  }
+}
+
+@media (max-width: 37.5em) {
+  .navigation {
+    gap: 0;
+  }
+
+  .link {
+    flex: auto;
+    justify-content: center;
+    padding: 0 6px;
   }
 }

@@ -1,7 +1,7 @@
 .filters,
 .itemHeader {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 124px;
+  grid-template-columns: minmax(0, 1fr) 7.75rem;
   align-items: center;
   gap: 16px;
 }

@@ -29,7 +29,7 @@
 }
 
 .summary {
-  flex: 1 1 180px;
+  flex: 1 1 11.25rem;
   min-width: 0;
 }
 

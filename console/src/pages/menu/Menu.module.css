@@ -1,6 +1,6 @@
 .browser {
   display: grid;
-  grid-template-columns: 208px minmax(0, 1fr);
+  grid-template-columns: 13rem minmax(0, 1fr);
   align-items: start;
   gap: 20px;
 }
@@ -95,7 +95,7 @@ button.deleteButton {
   color: var(--error-text);
 }
 
-@media (max-width: 800px) {
+@media (max-width: 50em) {
   .browser {
     grid-template-columns: minmax(0, 1fr);
   }

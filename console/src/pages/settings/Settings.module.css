@@ -1,6 +1,6 @@
 .layout {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) clamp(232px, 22vw, 320px);
+  grid-template-columns: minmax(0, 1fr) clamp(14.5rem, 22vw, 20rem);
   align-items: start;
   gap: 16px;
 }
@@ -31,7 +31,7 @@
 }
 
 .saveBar p {
-  flex: 1 1 160px;
+  flex: 1 1 10rem;
   color: var(--heading);
   font-weight: 600;
 }
@@ -42,7 +42,7 @@
 
 .day {
   display: grid;
-  grid-template-columns: 136px minmax(0, 1fr) auto;
+  grid-template-columns: 8.5rem minmax(0, 1fr) auto;
   align-items: start;
   gap: 8px;
   padding: 8px 0;
@@ -68,7 +68,7 @@
 }
 
 .period input {
-  width: 132px;
+  width: 8.25rem;
   padding-right: 6px;
   padding-left: 10px;
 }
@@ -91,13 +91,13 @@ button.copyButton {
   font-weight: 600;
 }
 
-@media (max-width: 940px) {
+@media (max-width: 58.75em) {
   .layout {
     grid-template-columns: minmax(0, 1fr);
   }
 }
 
-@media (max-width: 640px) {
+@media (max-width: 40em) {
   .day {
     grid-template-columns: minmax(0, 1fr);
   }

@@ -39,7 +39,7 @@
 }
 
 .summary {
-  max-width: 380px;
+  max-width: 23.75rem;
   margin-top: 16px;
   font-size: 1.125rem;
 }
@@ -47,7 +47,7 @@
 .panel {
   display: grid;
   gap: 12px;
-  width: 380px;
+  width: min(100%, 23.75rem);
   margin: auto;
 }
 
@@ -64,7 +64,7 @@
   text-align: center;
 }
 
-@media (max-width: 800px) {
+@media (max-width: 50em) {
   .banner {
     display: none;
   }

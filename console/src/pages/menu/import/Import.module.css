@@ -21,7 +21,7 @@
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(176px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(11rem, 1fr));
   gap: 16px;
   padding: 4px 16px 16px;
 }

@@ -1,12 +1,12 @@
 .basics {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 244px;
+  grid-template-columns: minmax(0, 1fr) 15.25rem;
   gap: 16px 24px;
 }
 
 .checkboxes {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(132px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(8.25rem, 1fr));
 }
 
 .hint {
@@ -27,13 +27,13 @@
 .option,
 .optionHeader {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 212px 132px;
+  grid-template-columns: minmax(0, 1fr) 13.25rem 8.25rem;
   align-items: start;
   gap: 12px;
 }
 
 .groupRule {
-  grid-template-columns: minmax(0, 1fr) auto 100px 100px 132px;
+  grid-template-columns: minmax(0, 1fr) auto 6.25rem 6.25rem 8.25rem;
 }
 
 .optionHeader {
@@ -66,7 +66,7 @@
   background: var(--brand-tint);
 }
 
-@media (max-width: 720px) {
+@media (max-width: 45em) {
   .basics {
     grid-template-columns: minmax(0, 1fr);
   }
