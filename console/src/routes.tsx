@@ -15,6 +15,7 @@ import StaffPage from './pages/staff/StaffPage';
 import ConsoleLayout from './shell/ConsoleLayout';
 import HomeRedirect from './shell/HomeRedirect';
 import { CrashPage, NotFoundPage } from './shell/MessagePages';
+import { prefetchRestaurant } from './shell/prefetchRestaurant';
 import RestaurantLayout from './shell/RestaurantLayout';
 import { ManagerGuard, OperatorGuard } from './shell/RoleGuards';
 
@@ -48,10 +49,13 @@ export const ROUTES: RouteObject[] = [
   {
     Component: ConsoleLayout,
     ErrorBoundary: CrashPage,
+    // No loader waits for anything.
+    HydrateFallback: () => null,
     children: [
       { index: true, Component: HomeRedirect },
       {
         path: 'restaurants/:restaurantId',
+        loader: prefetchRestaurant,
         Component: RestaurantLayout,
         // This boundary is inside the layout, so a crashed page does not stop the alarm.
         children: [{ ErrorBoundary: CrashPage, children: RESTAURANT_ROUTES }],

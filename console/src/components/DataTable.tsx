@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
+import { useIsFirstPaint } from '../hooks/useIsFirstPaint';
 import styles from './DataTable.module.css';
+
+const INITIAL_ROW_COUNT = 10;
 
 export interface TableColumn<Item> {
   header: string;
   align?: 'right';
+  /** A CSS width, which keeps the column still while rows are added or filtered. */
+  width?: string;
   /** `<strong>` is a cell's main line and `<small>` its second line. */
   renderCell: (item: Item) => ReactNode;
 }
@@ -27,6 +32,8 @@ export default function DataTable<Item>({
   totals,
   renderActions,
 }: DataTableProps<Item>) {
+  const rowLimit = useIsFirstPaint() ? INITIAL_ROW_COUNT : items.length;
+
   function renderRow(item: Item) {
     return (
       <tr key={getKey(item)}>
@@ -50,8 +57,8 @@ export default function DataTable<Item>({
       <table aria-label={label} className={styles.table}>
         <thead>
           <tr>
-            {columns.map(({ header, align }) => (
-              <th key={header} scope="col" data-align={align}>
+            {columns.map(({ header, align, width }) => (
+              <th key={header} scope="col" data-align={align} style={{ width }}>
                 {header}
               </th>
             ))}
@@ -62,7 +69,7 @@ export default function DataTable<Item>({
             )}
           </tr>
         </thead>
-        <tbody>{items.map(renderRow)}</tbody>
+        <tbody>{items.slice(0, rowLimit).map(renderRow)}</tbody>
         {totals && <tfoot>{renderRow(totals)}</tfoot>}
       </table>
     </div>

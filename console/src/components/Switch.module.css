@@ -9,6 +9,10 @@
   white-space: nowrap;
 }
 
+.switch:active {
+  opacity: 0.7;
+}
+
 .switch:disabled {
   opacity: 0.45;
   cursor: not-allowed;

@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createTextFilter } from '../../../core/text';
+import { useIsFirstPaint } from './useIsFirstPaint';
 
 /** The `items` that match `query`. `getText` must keep its identity between renders. */
 export function useTextFilter<Item>(
@@ -8,7 +9,7 @@ export function useTextFilter<Item>(
   query: string,
 ): Item[] {
   // Normalizing thousands of texts would delay the first paint.
-  const shouldIndex = useDeferredValue(true, false) || query !== '';
+  const shouldIndex = !useIsFirstPaint() || query !== '';
   const filterItems = useMemo(
     () => (shouldIndex ? createTextFilter(items, getText) : null),
     [items, getText, shouldIndex],

@@ -61,6 +61,8 @@ body {
   font: 400 0.875rem / 1.45 Inter, system-ui, sans-serif;
   overflow-wrap: break-word;
   -webkit-font-smoothing: antialiased;
+  /* Controls draw their own pressed state. */
+  -webkit-tap-highlight-color: transparent;
 }
 
 h1,

@@ -18,6 +18,7 @@ import { getLocalTimezone } from '../../shell/localTimezone';
 const COLUMNS: TableColumn<AuditEvent>[] = [
   {
     header: 'Who and when',
+    width: '28%',
     renderCell: ({ isAutomatic, actorEmail, createdAt, timezone }) => (
       <>
         <strong>
@@ -38,6 +39,7 @@ const COLUMNS: TableColumn<AuditEvent>[] = [
   },
   {
     header: 'Restaurant',
+    width: '22%',
     renderCell: ({ restaurantName, airportCode }) => (
       <>
         {restaurantName}

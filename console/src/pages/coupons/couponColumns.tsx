@@ -45,6 +45,7 @@ function describeScope({
 export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   {
     header: 'Coupon',
+    width: '30%',
     renderCell: ({ code, description }) => (
       <>
         <strong>{code}</strong>
@@ -54,6 +55,7 @@ export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   },
   {
     header: 'Discount',
+    width: '12%',
     renderCell: coupon => (
       <>
         {describeDiscount(coupon)}
@@ -65,6 +67,7 @@ export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   },
   {
     header: 'Valid at',
+    width: '16%',
     renderCell: coupon => (
       <>
         {describeScope(coupon)}

@@ -10,6 +10,7 @@ import OrderStatusBadge from '../../orders/OrderStatusBadge';
 const COLUMNS: TableColumn<Order>[] = [
   {
     header: 'Order',
+    width: '18%',
     renderCell: order => (
       <>
         <strong>{order.pickupCode}</strong>
@@ -19,6 +20,7 @@ const COLUMNS: TableColumn<Order>[] = [
   },
   {
     header: 'Placed',
+    width: '22%',
     renderCell: order => (
       <time>
         {formatDayAndTime(order.createdAt, order.restaurant.timezone)}
@@ -27,6 +29,7 @@ const COLUMNS: TableColumn<Order>[] = [
   },
   {
     header: 'Items',
+    width: '27%',
     renderCell: ({ lines: [firstLine, ...otherLines] }) => (
       <>
         {firstLine?.quantity}× {firstLine?.name}
@@ -34,9 +37,14 @@ const COLUMNS: TableColumn<Order>[] = [
       </>
     ),
   },
-  { header: 'Status', renderCell: order => <OrderStatusBadge order={order} /> },
+  {
+    header: 'Status',
+    width: '13%',
+    renderCell: order => <OrderStatusBadge order={order} />,
+  },
   {
     header: 'Total',
+    width: '12%',
     align: 'right',
     renderCell: order => (
       <>

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import type { MenuItem } from '../../../../core/api/menus';
 import { groupByCategory } from '../../../../core/menuCategories';
@@ -25,11 +25,7 @@ interface MenuBrowserProps {
   onOpenItem: (target: ItemDialogTarget) => void;
 }
 
-export default function MenuBrowser({
-  items,
-  canEdit,
-  onOpenItem,
-}: MenuBrowserProps) {
+function MenuBrowser({ items, canEdit, onOpenItem }: MenuBrowserProps) {
   const [searchText, setSearchText] = useState('');
   const [selectedName, setSelectedName] = useState<string>();
   const query = useDeferredValue(searchText.trim());
@@ -124,3 +120,5 @@ export default function MenuBrowser({
     </div>
   );
 }
+
+export default memo(MenuBrowser);

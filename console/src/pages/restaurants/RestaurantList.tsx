@@ -52,6 +52,7 @@ function renderLinks({ id, name }: RestaurantListing) {
 const COLUMNS: TableColumn<RestaurantListing>[] = [
   {
     header: 'Restaurant',
+    width: '24%',
     renderCell: ({ name, cuisine }) => (
       <>
         <strong>{name}</strong>
@@ -61,11 +62,13 @@ const COLUMNS: TableColumn<RestaurantListing>[] = [
   },
   {
     header: 'Location',
+    width: '18%',
     renderCell: ({ airportCode, terminal }) => `${airportCode} · ${terminal}`,
   },
-  { header: 'Status', renderCell: renderStatus },
+  { header: 'Status', width: '14%', renderCell: renderStatus },
   {
     header: 'In the app',
+    width: '13%',
     renderCell: restaurant => <ListingSwitch restaurant={restaurant} />,
   },
 ];

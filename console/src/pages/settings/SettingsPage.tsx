@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useUpdateRestaurant } from '../../api/menu';
 import { IMAGE_UPLOAD_KEY } from '../../api/menuFiles';
-import Deferred from '../../components/Deferred';
 import Page from '../../components/Page';
 import Stack from '../../components/Stack';
 import { showToast } from '../../components/toasts';
 import { pickChangedFields } from '../../forms/pickChangedFields';
+import { useIsFirstPaint } from '../../hooks/useIsFirstPaint';
 import { useCurrentRestaurant } from '../../shell/useCurrentRestaurant';
 import ClosedDatesCard from './ClosedDatesCard';
 import CounterSignCard from './CounterSignCard';
@@ -24,6 +24,7 @@ export default function SettingsPage() {
   const { restaurant } = useCurrentRestaurant();
   const update = useUpdateRestaurant(restaurant.id);
   const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
+  const isFirstPaint = useIsFirstPaint();
   const form = useForm({
     resolver: zodResolver(settingsFormSchema),
     defaultValues: buildSettingsInputs(restaurant),
@@ -67,11 +68,13 @@ export default function SettingsPage() {
               <Stack>
                 <ProfileCard />
                 <OrderingCard />
-                <Deferred>
-                  <HoursCard />
-                  <ClosedDatesCard />
-                  <PickupCard />
-                </Deferred>
+                {!isFirstPaint && (
+                  <>
+                    <HoursCard />
+                    <ClosedDatesCard />
+                    <PickupCard />
+                  </>
+                )}
               </Stack>
             </fieldset>
             {isDirty && (
