@@ -16,6 +16,7 @@ interface AdvanceButtonProps {
   order: Order;
   status: ForwardStatus;
   variant?: ButtonProps['variant'];
+  isLoading?: boolean;
   onSuccess?: () => void;
 }
 
@@ -30,6 +31,7 @@ export default function AdvanceButton({
   order,
   status,
   variant = 'primary',
+  isLoading,
   onSuccess,
 }: AdvanceButtonProps) {
   const statusChange = useAdvanceOrder(order, onSuccess);
@@ -44,7 +46,8 @@ export default function AdvanceButton({
   return (
     <Button
       variant={variant}
-      isLoading={statusChange.isPending}
+      isLoading={isLoading || statusChange.isPending}
+      aria-busy={statusChange.isPending}
       onClick={handleClick}
       onKeyDown={ignoreRepeatedEnter}
     >

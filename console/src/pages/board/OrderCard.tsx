@@ -28,15 +28,21 @@ interface OrderCardProps {
 function CardActions({ order, column, onSelect }: OrderCardProps) {
   switch (column) {
     case 'new':
+      // The buttons stay during the capture, so the card keeps its height and the focus.
       return (
-        isAwaitingAnswer(order) && (
-          <>
-            <Button onClick={() => onSelect({ order, intent: 'reject' })}>
-              Reject
-            </Button>
-            <AdvanceButton order={order} status="accepted" />
-          </>
-        )
+        <>
+          <Button
+            disabled={!isAwaitingAnswer(order)}
+            onClick={() => onSelect({ order, intent: 'reject' })}
+          >
+            Reject
+          </Button>
+          <AdvanceButton
+            order={order}
+            status="accepted"
+            isLoading={!isAwaitingAnswer(order)}
+          />
+        </>
       );
     case 'scheduled':
       return null;

@@ -59,7 +59,7 @@ export function transferCardFocus(card: Element): void {
     focusedButton && (findSiblingCard(card, 1) ?? findSiblingCard(card, -1));
   if (nextCard) {
     // When another tablet moved the order, an Enter meant for it must not advance the next one.
-    const wasPressedHere = focusedButton.ariaDisabled === 'true';
+    const wasPressedHere = focusedButton.matches('[aria-busy=true]');
     listButtons(nextCard)
       .at(wasPressedHere ? -1 : 0)
       ?.focus({ preventScroll: true });
