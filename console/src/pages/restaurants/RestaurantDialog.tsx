@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import type { Airport } from '../../../../core/api/airports';
 import type { Restaurant } from '../../../../core/api/restaurants';
-import { PICKUP_ZONE_LABELS } from '../../../../core/pickupZone';
 import { useCreateRestaurant } from '../../api/restaurants';
 import Columns from '../../components/Columns';
 import FormDialog from '../../components/FormDialog';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
 import { showToast } from '../../components/toasts';
+import PickupZoneField from '../../forms/PickupZoneField';
 import { buildRestaurantPath } from '../../shell/paths';
 import { EMPTY_RESTAURANT_FORM, restaurantFormSchema } from './restaurantForm';
 
@@ -107,13 +107,7 @@ export default function RestaurantDialog({
           error={errors.pickupPoint?.message}
           {...register('pickupPoint')}
         />
-        <SelectField label="Pickup zone" {...register('pickupZone')}>
-          {Object.entries(PICKUP_ZONE_LABELS).map(([zone, label]) => (
-            <option key={zone} value={zone}>
-              {label}
-            </option>
-          ))}
-        </SelectField>
+        <PickupZoneField {...register('pickupZone')} />
       </Columns>
       <Columns>
         <TextField

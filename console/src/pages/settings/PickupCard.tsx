@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useController, useFormContext } from 'react-hook-form';
-import { pickupZoneSchema } from '../../../../core/api/restaurants';
-import { PICKUP_ZONE_LABELS } from '../../../../core/pickupZone';
 import { airportsQuery } from '../../api/airports';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
+import PickupZoneField from '../../forms/PickupZoneField';
 import PinPicker from '../../plans/PinPicker';
 import { useCurrentRestaurant } from '../../shell/useCurrentRestaurant';
 import type { SettingsFormInputs } from './settingsForm';
@@ -35,13 +34,7 @@ export default function PickupCard() {
             </option>
           ))}
         </SelectField>
-        <SelectField label="Pickup zone" {...register('pickupZone')}>
-          {pickupZoneSchema.options.map(zone => (
-            <option key={zone} value={zone}>
-              {PICKUP_ZONE_LABELS[zone]}
-            </option>
-          ))}
-        </SelectField>
+        <PickupZoneField {...register('pickupZone')} />
       </Columns>
       <Columns>
         <TextField
