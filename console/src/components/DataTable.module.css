@@ -8,7 +8,6 @@
 
 .table {
   width: 100%;
-  min-width: 42.5rem;
   border-collapse: collapse;
 }
 
@@ -101,4 +100,71 @@
   content: '';
   position: absolute;
   inset: 0;
+}
+
+@media (max-width: 58.75em) {
+  .table th,
+  .table td {
+    padding: 8px 6px;
+  }
+}
+
+/* Each row becomes a block of labeled values, so that none is out of view. */
+@media (max-width: 45em) {
+  .table,
+  .table :is(tbody, tfoot) {
+    display: block;
+  }
+
+  .table thead {
+    display: none;
+  }
+
+  .table tr {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr));
+    gap: 8px 12px;
+    padding: 12px 16px;
+  }
+
+  .table tr + tr,
+  .table tfoot tr {
+    border-top: 1px solid var(--border);
+  }
+
+  .table tr > td[data-label] {
+    max-width: none;
+    height: auto;
+    padding: 0;
+    border: 0;
+    text-align: left;
+    white-space: normal;
+  }
+
+  .table td:first-child,
+  .table td:nth-child(2):last-child,
+  .table td:has(> a) {
+    grid-column: 1 / -1;
+  }
+
+  .table td + td::before {
+    content: attr(data-label);
+    display: block;
+    color: var(--secondary);
+    font-size: 0.75rem;
+  }
+
+  .table td:has(> [data-row-action]) {
+    grid-area: 1 / -2;
+    justify-self: end;
+  }
+
+  .table tr:has([data-row-action]) > td:first-child {
+    grid-row: 1;
+    margin-right: var(--target-size);
+  }
+
+  .table time {
+    white-space: normal;
+  }
 }

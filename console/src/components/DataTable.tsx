@@ -38,11 +38,19 @@ export default function DataTable<Item>({
     return (
       <tr key={getKey(item)}>
         {columns.map(column => (
-          <td key={column.header} data-align={column.align}>
+          <td
+            key={column.header}
+            data-label={column.header}
+            data-align={column.align}
+          >
             {column.renderCell(item)}
           </td>
         ))}
-        {renderActions && <td data-align="right">{renderActions(item)}</td>}
+        {renderActions && (
+          <td data-label="" data-align="right">
+            {renderActions(item)}
+          </td>
+        )}
       </tr>
     );
   }

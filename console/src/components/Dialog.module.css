@@ -61,6 +61,8 @@
   gap: 16px;
   padding: 4px 24px 24px;
   overflow-y: auto;
+  /* Keeps a focused field's label and error in view. */
+  scroll-padding: 2rem 0;
 }
 
 .footer {

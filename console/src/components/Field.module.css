@@ -107,4 +107,5 @@ textarea.control {
 
 .search .control {
   padding-left: 40px;
+  text-overflow: ellipsis;
 }

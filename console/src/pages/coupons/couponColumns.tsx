@@ -45,7 +45,7 @@ function describeScope({
 export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   {
     header: 'Coupon',
-    width: '30%',
+    width: '26%',
     renderCell: ({ code, description }) => (
       <>
         <strong>{code}</strong>
@@ -67,7 +67,7 @@ export const COUPON_COLUMNS: TableColumn<CouponListing>[] = [
   },
   {
     header: 'Valid at',
-    width: '16%',
+    width: '15%',
     renderCell: coupon => (
       <>
         {describeScope(coupon)}

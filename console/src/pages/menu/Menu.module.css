@@ -113,3 +113,10 @@ button.deleteButton {
     width: auto;
   }
 }
+
+@media (max-width: 28em) {
+  button.deleteButton {
+    justify-content: flex-start;
+    width: 100%;
+  }
+}

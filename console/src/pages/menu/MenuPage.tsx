@@ -12,6 +12,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
+import Row from '../../components/Row';
 import { showErrorToast } from '../../components/toasts';
 import { useCurrentRestaurant } from '../../shell/useCurrentRestaurant';
 import ImportDialog from './import/ImportDialog';
@@ -28,7 +29,7 @@ export default function MenuPage() {
   const items = menuQuery.data?.items ?? [];
 
   const actions = (
-    <>
+    <Row>
       {items.length > 0 && (
         <Button
           icon={IoDownloadOutline}
@@ -50,7 +51,7 @@ export default function MenuPage() {
       >
         Add item
       </Button>
-    </>
+    </Row>
   );
 
   return (

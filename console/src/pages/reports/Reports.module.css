@@ -30,8 +30,8 @@
 .chart {
   position: relative;
   display: flex;
-  height: 180px;
-  margin: 8px 12px 24px 60px;
+  height: 15em;
+  margin: 8px 1em 2em 5em;
   color: var(--secondary);
   font-size: 0.75rem;
   white-space: nowrap;
@@ -98,4 +98,14 @@
 
 .day:hover .tooltip {
   display: grid;
+}
+
+.rowLabel {
+  white-space: nowrap;
+}
+
+@media (max-width: 45em) {
+  .dayLabel[data-minor='true'] {
+    display: none;
+  }
 }

@@ -7,6 +7,8 @@ import { formatAxisDay, formatReportDay } from './reportText';
 const MAX_TICK_INTERVALS = 4;
 const MIN_AXIS_SPAN_CENTS = 400;
 const MAX_DAY_LABELS = 10;
+/** A narrow screen shows only the major labels. */
+const MAJOR_LABEL_INTERVAL = 3;
 
 /** Round amounts, in steps of 1, 2 or 5 times a power of ten, that span zero and every value. Highest first. */
 function listAxisTicks(values: number[]): number[] {
@@ -33,6 +35,20 @@ export default function SalesChart({ days }: { days: DailySales[] }) {
 
   function convertToPercentage(cents: number): string {
     return `${(100 * cents) / axisSpan}%`;
+  }
+
+  function renderDayLabel(date: string, daysFromEnd: number) {
+    const labelIndex = daysFromEnd / labelInterval;
+    return (
+      Number.isInteger(labelIndex) && (
+        <span
+          className={styles.dayLabel}
+          data-minor={labelIndex % MAJOR_LABEL_INTERVAL !== 0}
+        >
+          {formatAxisDay(date)}
+        </span>
+      )
+    );
   }
 
   return (
@@ -66,9 +82,7 @@ export default function SalesChart({ days }: { days: DailySales[] }) {
               {formatCount(orderCount, 'order')}
             </span>
           </div>
-          {(days.length - 1 - dayIndex) % labelInterval === 0 && (
-            <span className={styles.dayLabel}>{formatAxisDay(date)}</span>
-          )}
+          {renderDayLabel(date, days.length - 1 - dayIndex)}
         </div>
       ))}
     </div>

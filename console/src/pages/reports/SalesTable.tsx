@@ -1,6 +1,7 @@
 import type { SalesFigures, SalesReport } from '../../../../core/api/reports';
 import { formatCents } from '../../../../core/money';
 import DataTable, { type TableColumn } from '../../components/DataTable';
+import styles from './Reports.module.css';
 import { formatDuration, formatReportDay } from './reportText';
 
 type SalesRow = SalesFigures & { label: string };
@@ -13,7 +14,10 @@ function createFigureColumn(
 }
 
 const COLUMNS: TableColumn<SalesRow>[] = [
-  { header: 'Day', renderCell: row => <strong>{row.label}</strong> },
+  {
+    header: 'Day',
+    renderCell: row => <strong className={styles.rowLabel}>{row.label}</strong>,
+  },
   createFigureColumn('Orders', row => row.orderCount.toLocaleString('en-US')),
   createFigureColumn('Sales', row => formatCents(row.subtotalCents)),
   createFigureColumn('Discounts', row => formatCents(-row.discountCents)),

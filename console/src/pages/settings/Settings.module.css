@@ -22,6 +22,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
+  justify-content: flex-end;
   gap: 8px;
   margin-top: 16px;
   padding: 12px 12px 12px 20px;
@@ -100,5 +101,11 @@ button.copyButton {
 @media (max-width: 40em) {
   .day {
     grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (max-width: 30em) {
+  .saveBar p {
+    flex-basis: 100%;
   }
 }

@@ -76,4 +76,10 @@
   .optionHeader {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
+
+  :is(.groupRule, .option) > :last-child {
+    grid-column: 1 / -1;
+    justify-self: end;
+    margin-top: -8px;
+  }
 }
