@@ -7,6 +7,7 @@ import {
   pressButton,
   test,
   trackSoundLoops,
+  triggerBoardPoll,
 } from './support/console';
 import { expect } from './support/fixtures';
 import { placeBurgerOrder } from './support/traveler';
@@ -141,9 +142,7 @@ test('a slow poll response does not undo newer live changes', async ({
   await page.route('**/partner/restaurants/*/board', route =>
     pendingRoutes.push(route),
   );
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+  await triggerBoardPoll(page);
   await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
   await setOrderStatus(operator, readyOrder, 'ready');
   const newOrder = await placeBurgerOrder(traveler);

@@ -3,29 +3,15 @@ import {
   followNavigationLink,
   getColumn,
   getDialog,
-  getOrderCard,
   openBoard,
   openConsole,
+  openRestaurantPage,
   pressButton,
   RESTAURANT_PATH,
   test,
 } from './support/console';
 import { expect, submitSignInForm } from './support/fixtures';
 import { BURGER_MENU, placeBurgerOrder } from './support/traveler';
-
-const MAX_TAB_PRESSES = 30;
-
-async function focusByTabbing(page, locator) {
-  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount++) {
-    if (await locator.evaluate(element => element === document.activeElement)) {
-      return;
-    }
-    await page.keyboard.press('Tab');
-  }
-  throw new Error(
-    `${locator} was not focused after ${MAX_TAB_PRESSES} Tab presses`,
-  );
-}
 
 test('signing in opens the requested page', async ({
   consolePage: page,
@@ -42,12 +28,7 @@ test("crew can neither see nor open a manager's pages", async ({
   consolePage: page,
   server,
 }) => {
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.crew,
-    `${RESTAURANT_PATH}/reports`,
-  );
+  await openRestaurantPage(page, server, 'reports', STAFF_EMAILS.crew);
 
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
     'Board',
@@ -122,30 +103,6 @@ test("switching restaurant leaves the first one's orders behind", async ({
 
   await expect(page.getByRole('banner')).toContainText('Red-Eye Noodles');
   await expect(getColumn(page, 'New')).toContainText('New orders appear here');
-});
-
-test('an order is opened and accepted by keyboard alone', async ({
-  consolePage: page,
-  server,
-  traveler,
-}) => {
-  const order = await placeBurgerOrder(traveler);
-  const detailsButton = page.getByRole('button', {
-    name: `${order.pickupCode} details`,
-  });
-  await openBoard(page, server);
-
-  await focusByTabbing(page, detailsButton);
-  await page.keyboard.press('Enter');
-  await expect(getDialog(page)).toBeFocused();
-  await page.keyboard.press('Escape');
-  await expect(detailsButton).toBeFocused();
-  await focusByTabbing(page, page.getByRole('button', { name: 'Accept' }));
-  await page.keyboard.press('Space');
-
-  await expect(getOrderCard(getColumn(page, 'Preparing'), order)).toBeVisible();
-  await page.keyboard.press('Tab');
-  await expect(detailsButton).toBeFocused();
 });
 
 test('Escape asks before it discards typed text', async ({

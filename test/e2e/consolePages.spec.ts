@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { STAFF_EMAILS } from '../../dev/sampleData';
 import { flagPayment } from '../../server/payments/paymentAttention';
-import { setOrderStatus } from '../support/orders';
 import {
   fillFields,
   followNavigationLink,
   getDialog,
-  openConsole,
+  openOperatorPage,
+  openRestaurantPage,
   pressButton,
-  RESTAURANT_PATH,
   test,
 } from './support/console';
 import { expect } from './support/fixtures';
@@ -21,12 +20,7 @@ test('History finds an order by its code', async ({
 }) => {
   const order = await placeBurgerOrder(traveler, ['Hot Dog']);
   await placeBurgerOrder(traveler);
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.crew,
-    `${RESTAURANT_PATH}/history`,
-  );
+  await openRestaurantPage(page, server, 'history', STAFF_EMAILS.crew);
 
   await page.getByRole('searchbox').fill(order.pickupCode.toLowerCase());
 
@@ -36,16 +30,10 @@ test('History finds an order by its code', async ({
 test('the report and its CSV show the same total', async ({
   consolePage: page,
   server,
-  traveler,
-  operator,
+  createOrder,
 }) => {
-  await setOrderStatus(operator, await placeBurgerOrder(traveler), 'collected');
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.manager,
-    `${RESTAURANT_PATH}/reports`,
-  );
+  await createOrder('collected');
+  await openRestaurantPage(page, server, 'reports');
   await expect(page.getByRole('row', { name: 'Mon, Jan 11' })).toContainText(
     '$13.07',
   );
@@ -63,12 +51,7 @@ test('an operator adds a coupon with every field', async ({
   server,
   operator,
 }) => {
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.operator,
-    '/console/operator/coupons',
-  );
+  await openOperatorPage(page, server, 'coupons');
   await pressButton(page, 'Add coupon');
   const dialog = getDialog(page);
 
@@ -116,12 +99,7 @@ test('switching a coupon off withdraws it', async ({
     restaurantId: BURGER_MENU.restaurant.id,
     subtotalCents: 1200,
   };
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.operator,
-    '/console/operator/coupons',
-  );
+  await openOperatorPage(page, server, 'coupons');
 
   await page.getByRole('switch', { name: 'WELCOME10 active' }).click();
 
@@ -133,21 +111,11 @@ test('switching a coupon off withdraws it', async ({
 test('resolving a payment clears it and records the note', async ({
   consolePage: page,
   server,
-  traveler,
-  operator,
+  createOrder,
 }) => {
-  const order = await setOrderStatus(
-    operator,
-    await placeBurgerOrder(traveler),
-    'collected',
-  );
+  const order = await createOrder('collected');
   await flagPayment(server.context, order.id, 'The capture was reversed.');
-  await openConsole(
-    page,
-    server,
-    STAFF_EMAILS.operator,
-    '/console/operator/payments',
-  );
+  await openOperatorPage(page, server, 'payments');
 
   await pressButton(page, 'Mark resolved');
   await page.keyboard.type('Checked in PayPal');

@@ -1,10 +1,6 @@
+import { STAFF_EMAILS } from '../../dev/sampleData';
 import { listSignInCodes } from '../support/signIn';
-import {
-  expect,
-  expectNoAxeViolations,
-  OPERATOR_EMAIL,
-  test,
-} from './support/fixtures';
+import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 test.beforeEach(({ page, server }) => page.goto(server.deskUrl));
 
@@ -12,9 +8,9 @@ test('the dev desk shows a new sign-in code without a reload', async ({
   page,
   server,
 }) => {
-  await server.guest.post('/auth/email-code', { email: OPERATOR_EMAIL });
+  await server.guest.post('/auth/email-code', { email: STAFF_EMAILS.operator });
 
-  const [code] = listSignInCodes(server.inbox, OPERATOR_EMAIL);
+  const [code] = listSignInCodes(server.inbox, STAFF_EMAILS.operator);
   await expect(page.getByText(code)).toBeVisible();
   await expectNoAxeViolations(page, 'the dev desk');
 });
@@ -23,7 +19,7 @@ test('the dev desk switch makes the API unreachable', async ({
   page,
   server,
 }) => {
-  await expect(page.getByText(OPERATOR_EMAIL)).toBeVisible();
+  await expect(page.getByText(STAFF_EMAILS.operator)).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Unreachable' }).check();
 

@@ -7,7 +7,7 @@ import {
   openCheckout,
   openMenu,
 } from './support/shopping';
-import { openTracking, placeBurgerOrder, test } from './support/traveler';
+import { openTracking, placeScheduledOrder, test } from './support/traveler';
 import {
   fillFlightForm,
   getPin,
@@ -79,7 +79,7 @@ test.describe('signed in', () => {
 
   test('tracking says when to start walking', async ({ page, traveler }) => {
     await saveFlight(page, 'B31', '2 pm');
-    await openTracking(page, await placeScheduledOrder(traveler));
+    await openTracking(page, await placeScheduledOrder(traveler, PICKUP_TIME));
 
     await expect(
       getVisibleText(page, 'Start walking at 12:56 PM EST'),
@@ -87,12 +87,7 @@ test.describe('signed in', () => {
   });
 });
 
-function placeScheduledOrder(traveler) {
-  return placeBurgerOrder(traveler, undefined, {
-    pickupType: 'scheduled',
-    pickupAt: '2027-01-11T13:00:00-05:00',
-  });
-}
+const PICKUP_TIME = '2027-01-11T13:00:00-05:00';
 
 test.describe("a reschedule racing the kitchen's start", () => {
   async function confirmLaterSlot(page, order) {
@@ -107,7 +102,7 @@ test.describe("a reschedule racing the kitchen's start", () => {
     traveler,
     operator,
   }) => {
-    const order = await placeScheduledOrder(traveler);
+    const order = await placeScheduledOrder(traveler, PICKUP_TIME);
     await page.route('**/reschedule', async route => {
       await setOrderStatus(operator, order, 'preparing');
       await route.continue();
@@ -128,7 +123,7 @@ test.describe("a reschedule racing the kitchen's start", () => {
     traveler,
     operator,
   }) => {
-    const order = await placeScheduledOrder(traveler);
+    const order = await placeScheduledOrder(traveler, PICKUP_TIME);
     await page.route('**/reschedule', async route => {
       const response = await route.fetch();
       await setOrderStatus(operator, order, 'preparing');

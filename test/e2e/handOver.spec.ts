@@ -1,5 +1,4 @@
 import QRCode from 'qrcode';
-import { setOrderStatus } from '../support/orders';
 import {
   getColumn,
   getDialog,
@@ -12,12 +11,8 @@ import { expect } from './support/fixtures';
 import { placeBurgerOrder } from './support/traveler';
 
 const test = consoleTest.extend<{ readyOrder: any }>({
-  readyOrder: async ({ consolePage, server, traveler, operator }, provide) => {
-    const order = await setOrderStatus(
-      operator,
-      await placeBurgerOrder(traveler),
-      'ready',
-    );
+  readyOrder: async ({ consolePage, server, createOrder }, provide) => {
+    const order = await createOrder('ready');
     await openBoard(consolePage, server);
     await provide(order);
   },

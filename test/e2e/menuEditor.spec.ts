@@ -2,14 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { MAX_IMPORT_BYTES } from '../../core/api/menuImport';
 import { getSampleItem, STAFF_EMAILS } from '../../dev/sampleData';
 import { createBlankPicture } from '../support/menuFixtures';
-import { fillFields, getDialog, pressButton } from './support/console';
-import { expect, test } from './support/fixtures';
 import {
-  fetchPublicItem,
+  fillFields,
+  getDialog,
   openRestaurantPage,
-  selectFile,
-  startImport,
-} from './support/menuEditor';
+  pressButton,
+} from './support/console';
+import { expect, test } from './support/fixtures';
+import { fetchPublicItem, selectFile, startImport } from './support/menuEditor';
 import { BURGER_MENU } from './support/traveler';
 
 test('crew can mark an item sold out but not edit it', async ({

@@ -3,10 +3,11 @@ import sharp from 'sharp';
 import {
   fillFields,
   followNavigationLink,
+  openRestaurantPage,
   pressButton,
 } from './support/console';
 import { expect, test } from './support/fixtures';
-import { fetchPublicMenu, openRestaurantPage } from './support/menuEditor';
+import { fetchPublicMenu } from './support/menuEditor';
 import { BURGER_MENU } from './support/traveler';
 
 const { restaurant } = BURGER_MENU;

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '../../core/time';
 import { STAFF_EMAILS } from '../../dev/sampleData';
-import { setOrderStatus } from '../support/orders';
 import { getDialog, openBoard, pressButton, test } from './support/console';
 import { expect } from './support/fixtures';
 import { fetchPublicMenu } from './support/menuEditor';
@@ -80,17 +79,30 @@ test('an item and a single option are marked sold out', async ({
     .toEqual(['Plant-based', 'Hot Dog', 'Truffle Fries']);
 });
 
+test('a second sold-out mark does not wait for the menu to reload', async ({
+  consolePage: page,
+  server,
+}) => {
+  await openBoard(page, server);
+  await pressButton(page, 'Sold out');
+  const burgerSwitch = page.getByRole('switch', { name: 'Classic Burger' });
+  await burgerSwitch.waitFor();
+  await page.route('**/partner/restaurants/*/menu', () => {});
+
+  await burgerSwitch.click();
+  await pressButton(page, 'Plant-based sold out');
+
+  await expect.poll(() => listSoldOutNames(server)).toContain('Plant-based');
+  await expect(burgerSwitch).not.toBeChecked();
+});
+
 test("a delay moves the traveler's ready estimate", async ({
   consolePage: page,
   server,
   traveler,
-  operator,
+  createOrder,
 }) => {
-  const order = await setOrderStatus(
-    operator,
-    await placeBurgerOrder(traveler),
-    'preparing',
-  );
+  const order = await createOrder('preparing');
   await openBoard(page, server);
 
   await pressButton(page, 'Delay +5 min');
@@ -105,14 +117,9 @@ test("a delay moves the traveler's ready estimate", async ({
 test('a manager cancels and refunds an accepted order', async ({
   consolePage: page,
   server,
-  traveler,
-  operator,
+  createOrder,
 }) => {
-  const order = await setOrderStatus(
-    operator,
-    await placeBurgerOrder(traveler),
-    'accepted',
-  );
+  const order = await createOrder('accepted');
   await openBoard(page, server, STAFF_EMAILS.manager);
 
   await pressButton(page, `${order.pickupCode} details`);
@@ -127,14 +134,9 @@ test('a manager cancels and refunds an accepted order', async ({
 test('crew are not offered a refund', async ({
   consolePage: page,
   server,
-  traveler,
-  operator,
+  createOrder,
 }) => {
-  const order = await setOrderStatus(
-    operator,
-    await placeBurgerOrder(traveler),
-    'ready',
-  );
+  const order = await createOrder('ready');
   await openBoard(page, server);
 
   await pressButton(page, `${order.pickupCode} details`);

@@ -9,12 +9,12 @@ import {
   openHome,
   openTracking,
   placeBurgerOrder,
+  placeScheduledOrder,
   test,
 } from './support/traveler';
 
 test('check 9: marking a Placed order Ready sends a push and updates the stepper within 5 s', async ({
   page,
-
   traveler,
   operator,
 }) => {
@@ -125,10 +125,7 @@ test.describe('on a phone set to Tokyo', () => {
     traveler,
   }) => {
     await server.setTime('2027-01-09T02:00:00Z');
-    const order = await placeBurgerOrder(traveler, ['Classic Burger'], {
-      pickupType: 'scheduled',
-      pickupAt: '2027-01-09T04:30:00Z',
-    });
+    const order = await placeScheduledOrder(traveler, '2027-01-09T04:30:00Z');
 
     await openTracking(page, order);
 

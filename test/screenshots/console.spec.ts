@@ -3,15 +3,7 @@ import { calculateTotals } from '../../core/pricing';
 import { MINUTE_MS } from '../../core/time';
 import { getSampleItem, STAFF_EMAILS } from '../../dev/sampleData';
 import { unwrapResult } from '../../server/http/httpError';
-import {
-  followNavigationLink,
-  getDialog,
-  openBoard,
-  openConsole,
-  pressButton,
-  RESTAURANT_PATH,
-  test,
-} from '../e2e/support/console';
+import { followNavigationLink, getDialog, openBoard, openConsole, openRestaurantPage, pressButton, RESTAURANT_PATH, test } from '../e2e/support/console';
 import { captureScreen, expect } from '../e2e/support/fixtures';
 import { BURGER_MENU, placeBurgerOrder } from '../e2e/support/traveler';
 import { copyOrder } from '../support/copyOrder';
@@ -21,6 +13,8 @@ import { captureWithText } from './captureWithText';
 
 const MINUTES_PER_DAY = 24 * 60;
 const DAILY_ORDER_COUNTS = [18, 52, 31, 64, 47, 38, 41];
+const RUSH_ORDER_COUNT = 30;
+const LONG_RESTAURANT_NAME = 'The Original Runway Burger, Milkshake and Breakfast Company';
 const TOMORROW_BREAKFAST = { pickupType: 'scheduled', pickupAt: '2027-01-12T10:30:00Z' };
 
 /** Chooses the first option of each group. */
@@ -121,8 +115,17 @@ test('console board', async ({ consolePage: page, server, operator }) => {
   await captureWithText(page, 'console-error', 'This did not load');
 });
 
+test('console board in a rush', async ({ consolePage: page, server, operator }) => {
+  await operator.patch(`/partner/restaurants/${BURGER_MENU.restaurant.id}`, { name: LONG_RESTAURANT_NAME });
+  const { latestOrder } = await fillBoard(server, operator);
+  await copyOrder(server, latestOrder.id, Array(RUSH_ORDER_COUNT - 2).fill(0));
+  await openBoard(page, server, STAFF_EMAILS.manager);
+  await page.keyboard.press('ArrowDown');
+  await captureWithText(page, 'console-board-rush', 'Arrow keys');
+});
+
 test('console reports and staff', async ({ consolePage: page, server, operator }) => {
-  await openConsole(page, server, STAFF_EMAILS.operator, `${RESTAURANT_PATH}/reports`);
+  await openRestaurantPage(page, server, 'reports', STAFF_EMAILS.operator);
   await page.getByRole('heading', { name: 'Reports' }).click();
   await captureWithText(page, 'console-reports-empty', 'No sales');
   await followNavigationLink(page, 'History');
@@ -149,6 +152,8 @@ test('console reports and staff', async ({ consolePage: page, server, operator }
   await page.getByLabel('Period').selectOption('Choose dates');
   await page.getByLabel('First day').fill('2026-01-01');
   await captureWithText(page, 'console-reports-custom', 'Wed, Oct 14');
+  await page.getByRole('heading', { name: 'Net total by day' }).evaluate(heading => heading.scrollIntoView());
+  await captureScreen(page, 'console-reports-chart');
   await followNavigationLink(page, 'History');
   await captureWithText(page, 'console-history', 'Tom B.');
   await followNavigationLink(page, 'Staff');

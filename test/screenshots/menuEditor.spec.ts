@@ -1,7 +1,7 @@
 import { STAFF_EMAILS } from '../../dev/sampleData';
-import { getDialog, pressButton } from '../e2e/support/console';
+import { getDialog, openRestaurantPage, pressButton } from '../e2e/support/console';
 import { captureScreen, test } from '../e2e/support/fixtures';
-import { openRestaurantPage, selectCsvFile } from '../e2e/support/menuEditor';
+import { selectCsvFile } from '../e2e/support/menuEditor';
 import { BURGER_MENU } from '../e2e/support/traveler';
 import { buildDailyHours } from '../support/fixtures';
 
@@ -34,6 +34,17 @@ test('menu for crew', async ({ consolePage: page, server }) => {
   await pressButton(page, 'Avocado sold out');
   await page.getByText('1 option sold out').waitFor();
   await captureScreen(page, 'console-menu-crew');
+});
+
+test('menu with long names', async ({ consolePage: page, server, operator }) => {
+  await operator.post(`/partner/restaurants/${BURGER_MENU.restaurant.id}/items`, {
+    name: 'Slow-Roasted Heritage Pork Shoulder Sandwich with Caramelized Onions and Chimichurri',
+    category: 'Seasonal specials from the smokehouse',
+    priceCents: 99_950,
+  });
+  await openRestaurantPage(page, server, 'menu');
+  await page.getByRole('button', { name: /^Seasonal specials/ }).click();
+  await captureScreen(page, 'console-menu-long-names');
 });
 
 test('menu states', async ({ consolePage: page, server }) => {

@@ -26,7 +26,7 @@ const ROUTES = {
   verifyWebhook: /^POST \/v1\/notifications\/verify-webhook-signature$/,
 };
 
-export type MockOperation = keyof typeof ROUTES;
+type MockOperation = keyof typeof ROUTES;
 /**
  * `before` skips the work and `after` does it; a timeout never answers and an
  * error answers 500. `timeout_late` does the work once the caller disconnects.

@@ -11,7 +11,7 @@ const ERROR_NAMES = {
 };
 
 /** How the payer's bank answers for one order. Everything succeeds by default. */
-export interface PayerBehavior {
+interface PayerBehavior {
   authenticationResult?: object;
   /** Authorizing answers 422 with this issue. */
   declineIssue?: string;

@@ -7,13 +7,17 @@ const PHONE_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
-export const CONSOLE_VIEWPORTS = [
-  { width: 1024, height: 768 },
+export const TABLET_VIEWPORT = { width: 1024, height: 768 };
+const CONSOLE_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 768, height: 1024 },
   { width: 1440, height: 900 },
+  TABLET_VIEWPORT,
 ];
+const DEFAULT_FONT_SIZE = 16;
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
-  'a[href], button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+  'a[href], button, input, select, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
 const LAYOUT_IDLE_MS = 150;
 const LAYOUT_TIMEOUT_MS = 2_000;
 
@@ -46,9 +50,9 @@ function waitForStableLayout(page: Page) {
   );
 }
 
-/** Doubles each text's size, as a phone's font scale does. Returns the style element that applies it. */
-function doubleTextSize(page: Page) {
-  return page.evaluateHandle(() => {
+/** Doubles each text's size, as a phone's font scale does. Returns the undo function. */
+async function doubleTextSize(page: Page) {
+  const styleHandle = await page.evaluateHandle(() => {
     const rules = [...document.querySelectorAll<HTMLElement>('body *')]
       .filter(
         element =>
@@ -70,6 +74,16 @@ function doubleTextSize(page: Page) {
     style.textContent = rules.join('\n');
     return document.head.appendChild(style);
   });
+  return () => styleHandle.evaluate(style => style.remove());
+}
+
+/** Changes the browser's font size setting, which media queries follow too. Returns the undo function. */
+async function doubleDefaultFontSize(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const setFontSize = (standard: number) =>
+    devTools.send('Page.setFontSizes', { fontSizes: { standard } });
+  await setFontSize(2 * DEFAULT_FONT_SIZE);
+  return () => setFontSize(DEFAULT_FONT_SIZE);
 }
 
 async function saveScreenshot(page: Page, fileName: string) {
@@ -99,7 +113,8 @@ async function expectMinimumTargetSize(page: Page, screenName: string) {
     .evaluateAll(
       (controls, minSize) =>
         controls.flatMap(control => {
-          const { width, height } = control.getBoundingClientRect();
+          const target = control.closest('label') ?? control;
+          const { width, height } = target.getBoundingClientRect();
           const name = control.ariaLabel ?? control.textContent;
           const isSmall = Math.round(Math.min(width, height)) < minSize;
           return isSmall && !control.closest('[inert]')
@@ -112,8 +127,8 @@ async function expectMinimumTargetSize(page: Page, screenName: string) {
 }
 
 /**
- * Saves screenshots/NAME-WIDTHxHEIGHT.png at each size and runs axe. For the
- * app, it also checks target sizes and saves NAME-large-text.png.
+ * Saves screenshots/NAME-WIDTHxHEIGHT.png at each size and NAME-large-text.png,
+ * checks the target sizes and runs axe.
  */
 export async function captureScreen(page: Page, name: string) {
   const originalViewport = page.viewportSize()!;
@@ -121,15 +136,13 @@ export async function captureScreen(page: Page, name: string) {
   for (const viewport of isConsole ? CONSOLE_VIEWPORTS : PHONE_VIEWPORTS) {
     await page.setViewportSize(viewport);
     await saveScreenshot(page, `${name}-${viewport.width}x${viewport.height}`);
-    if (!isConsole) {
-      await expectMinimumTargetSize(page, name);
-    }
+    await expectMinimumTargetSize(page, name);
   }
   await expectNoAxeViolations(page, name);
-  if (!isConsole) {
-    const style = await doubleTextSize(page);
-    await saveScreenshot(page, `${name}-large-text`);
-    await style.evaluate(element => element.remove());
-  }
+  const restoreTextSize = await (isConsole
+    ? doubleDefaultFontSize(page)
+    : doubleTextSize(page));
+  await saveScreenshot(page, `${name}-large-text`);
+  await restoreTextSize();
   await page.setViewportSize(originalViewport);
 }

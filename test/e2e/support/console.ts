@@ -1,17 +1,29 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Order } from '../../../core/api/orders';
 import { STAFF_EMAILS } from '../../../dev/sampleData';
 import { createSignedInUser } from '../../support/fixtures';
+import { setOrderStatus } from '../../support/orders';
 import { expect, test as baseTest } from './fixtures';
-import { BURGER_MENU } from './traveler';
+import { BURGER_MENU, placeBurgerOrder } from './traveler';
 
 export const RESTAURANT_PATH = `/console/restaurants/${BURGER_MENU.restaurant.id}`;
 
 export const test = baseTest.extend<{
   /** An API client with no browser page. */
   traveler: Awaited<ReturnType<typeof createSignedInUser>>;
+  /** Places a burger order as `traveler`, and advances it to `status`. */
+  createOrder: (status: Order['status']) => Promise<Order>;
 }>({
   traveler: async ({ server }, provide) =>
     provide(await createSignedInUser(server)),
+
+  createOrder: ({ traveler, operator }, provide) =>
+    provide(async status => {
+      const order = await placeBurgerOrder(traveler);
+      return status === 'placed'
+        ? order
+        : setOrderStatus(operator, order, status);
+    }),
 });
 
 /** Opens `path` with a stored session for `email`. */
@@ -30,6 +42,20 @@ export async function openConsole(
     localStorage['preboard.console.session'] ??= state;
   }, storedState);
   await page.goto(path);
+}
+
+export function openRestaurantPage(
+  page: Page,
+  server,
+  pageName: string,
+  email = STAFF_EMAILS.manager,
+) {
+  return openConsole(page, server, email, `${RESTAURANT_PATH}/${pageName}`);
+}
+
+export function openOperatorPage(page: Page, server, pagePath: string) {
+  const path = `/console/operator/${pagePath}`;
+  return openConsole(page, server, STAFF_EMAILS.operator, path);
 }
 
 export function getColumn(page: Page, name: string) {
@@ -63,17 +89,21 @@ export async function fillFields(
 }
 
 export async function openBoard(page: Page, server, email = STAFF_EMAILS.crew) {
-  await openConsole(page, server, email, `${RESTAURANT_PATH}/board`);
+  await openRestaurantPage(page, server, 'board', email);
   await expect(getColumn(page, 'New').locator('h2')).toHaveText(/\d/);
+}
+
+export function triggerBoardPoll(page: Page) {
+  return page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
 }
 
 /** Sets the server's clock, and makes the board read it now rather than at its next poll. */
 export async function setBoardTime(page: Page, server, time: string | number) {
   await server.setTime(time);
   const response = page.waitForResponse('**/partner/restaurants/*/board');
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+  await triggerBoardPoll(page);
   await response;
 }
 

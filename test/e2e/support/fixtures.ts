@@ -2,7 +2,7 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 import { dropDatabase } from '../../../dev/localDatabase';
 import { STAFF_EMAILS } from '../../../dev/sampleData/staff';
 import { createSignedInUser } from '../../support/fixtures';
-import { CONSOLE_VIEWPORTS } from './captureScreen';
+import { TABLET_VIEWPORT } from './captureScreen';
 import {
   createTemplateDatabase,
   type E2eServer,
@@ -12,8 +12,6 @@ import {
 export { expect };
 export { captureScreen, expectNoAxeViolations } from './captureScreen';
 export { submitSignInForm } from './signInForm';
-
-export const OPERATOR_EMAIL = STAFF_EMAILS.operator;
 
 interface TestFixtures {
   /** Set it to false with `test.use` to start from an empty database. */
@@ -67,12 +65,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   baseURL: ({ server }, provide) => provide(server.url),
 
   operator: async ({ server }, provide) =>
-    provide(await createSignedInUser(server, OPERATOR_EMAIL)),
+    provide(await createSignedInUser(server, STAFF_EMAILS.operator)),
 
   consolePage: async ({ browser, baseURL }, provide) => {
     const context = await browser.newContext({
       baseURL,
-      viewport: CONSOLE_VIEWPORTS[0],
+      viewport: TABLET_VIEWPORT,
     });
     await provide(await context.newPage());
     await context.close();

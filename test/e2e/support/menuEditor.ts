@@ -1,21 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { STAFF_EMAILS } from '../../../dev/sampleData';
-import {
-  getDialog,
-  openConsole,
-  pressButton,
-  RESTAURANT_PATH,
-} from './console';
+import { getDialog, pressButton } from './console';
 import { BURGER_MENU } from './traveler';
-
-export function openRestaurantPage(
-  page: Page,
-  server,
-  pageName: 'menu' | 'settings',
-  email = STAFF_EMAILS.manager,
-) {
-  return openConsole(page, server, email, `${RESTAURANT_PATH}/${pageName}`);
-}
 
 /** The burger restaurant's menu as travelers receive it. */
 export async function fetchPublicMenu(server) {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { calculateTotals } from '../../../core/pricing';
 import { getSampleItem, getSampleMenu } from '../../../dev/sampleData';
 import { createSignedInUser } from '../../support/fixtures';
-import { placeOrder } from '../../support/orders';
+import { buildScheduledPickup, placeOrder } from '../../support/orders';
 import { expect, test as baseTest } from './fixtures';
 import { getVisibleText } from './shopping';
 
@@ -44,6 +44,10 @@ export function placeBurgerOrder(
     expectedTotalCents: totals.totalCents,
     ...overrides,
   });
+}
+
+export function placeScheduledOrder(traveler, pickupAt: string) {
+  return placeBurgerOrder(traveler, undefined, buildScheduledPickup(pickupAt));
 }
 
 export async function openHome(page: Page) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { openConsole } from './console';
-import { OPERATOR_EMAIL } from './fixtures';
+import { openOperatorPage } from './console';
+import { selectFile } from './menuEditor';
 import { getButton } from './shopping';
 import { BURGER_MENU } from './traveler';
 
@@ -57,18 +57,13 @@ export async function saveFlight(
 
 /** JFK's page in the console, as the operator. */
 export function openAirportPage(page: Page, server) {
-  return openConsole(
+  return openOperatorPage(
     page,
     server,
-    OPERATOR_EMAIL,
-    `/console/operator/airports/${BURGER_MENU.restaurant.airportId}`,
+    `airports/${BURGER_MENU.restaurant.airportId}`,
   );
 }
 
 export function choosePlanFile(page: Page, text: string) {
-  return page.locator('input[type=file]').setInputFiles({
-    name: 'plan.geojson',
-    mimeType: 'application/geo+json',
-    buffer: Buffer.from(text),
-  });
+  return selectFile(page, 'plan.geojson', 'application/geo+json', text);
 }
