@@ -154,12 +154,13 @@
     font-size: 0.75rem;
   }
 
-  .table td:has(> [data-row-action]) {
+  /* An icon button goes in the top right corner. */
+  .table td:has(> button[title]) {
     grid-area: 1 / -2;
     justify-self: end;
   }
 
-  .table tr:has([data-row-action]) > td:first-child {
+  .table tr:has(button[title]) > td:first-child {
     grid-row: 1;
     margin-right: var(--target-size);
   }

@@ -42,7 +42,7 @@ const COLUMNS: TableColumn<AuditEvent>[] = [
     width: '22%',
     renderCell: ({ restaurantName, airportCode }) => (
       <>
-        {restaurantName}
+        {restaurantName ?? '–'}
         <small>{airportCode}</small>
       </>
     ),

@@ -35,7 +35,7 @@ export default function BasicFields({ menuItems }: { menuItems: MenuItem[] }) {
           />
           <TextField
             label="Category"
-            placeholder="Choose or type a new one"
+            placeholder="Choose or type"
             autoComplete="off"
             list={categoryListId}
             error={errors.category?.message}
