@@ -54,6 +54,8 @@ test("the cart's pickup time can be set offline, with no cached menu", async () 
     prepare({ controls }) {
       fillCart();
       controls.setFaults({ fail: true });
+      // With no response to correct it, the app uses the device's clock.
+      jest.setSystemTime(controls.data.now);
     },
   });
 
