@@ -1,11 +1,11 @@
 -- In the order that a checkout locks them, so that servers still running the previous release do not deadlock with this.
 LOCK TABLE orders, payments, restaurants;
 
--- What staff search a restaurant by: in lower case, without accents or apostrophes.
+-- What staff search a restaurant by: without accents or apostrophes, and with ASCII letters in lower case.
 ALTER TABLE restaurants ADD search_text text NOT NULL GENERATED ALWAYS AS (
   lower(normalize(regexp_replace(
     normalize(name || ' ' || cuisine || ' ' || terminal, NFD), '[\u0300-\u036f\u2019'']', '', 'g'
-  ), NFC))
+  ), NFC) COLLATE "C")
 ) STORED;
 DROP INDEX restaurants_name;
 CREATE INDEX restaurants_name ON restaurants (name, id) INCLUDE (airport_id, search_text);

@@ -53,8 +53,12 @@ function selectListings(db: Database) {
 /** `word` is a result of splitSearchWords. The airports are matched once, not once per restaurant. */
 function buildWordCondition(word: string) {
   const isAirportMatch = containsWord(sql`(code || ' ' || city)`, word);
+  // PostgreSQL lowers other letters only in some locales, so search_text keeps their case.
+  const isRestaurantMatch = /^[a-z0-9]+$/.test(word)
+    ? sql`search_text LIKE ${`%${word}%`}`
+    : containsWord(sql`search_text`, word);
   return sql<boolean>`(
-    search_text LIKE ${`%${word}%`}
+    ${isRestaurantMatch}
     OR airport_id = ANY(ARRAY(SELECT id FROM airports WHERE ${isAirportMatch}))
   )`;
 }

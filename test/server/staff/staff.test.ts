@@ -216,6 +216,16 @@ describe('restaurant search', () => {
     expect(restaurants).toMatchObject([{ id: cafe.id }]);
   });
 
+  test('case is ignored in a Cyrillic name', async () => {
+    const { id } = await insertRestaurant(server, { name: 'Блины' });
+
+    const { restaurants } = await searchRestaurants(operator, {
+      query: 'блины',
+    });
+
+    expect(restaurants).toMatchObject([{ id }]);
+  });
+
   test.each(['burger', 'grill', 'annex', 'york'])(
     '"%s" is found inside a name, cuisine, terminal or city',
     async word => {
