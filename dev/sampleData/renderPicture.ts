@@ -1,4 +1,5 @@
-import sharp, { type OverlayOptions } from 'sharp';
+import type { OverlayOptions } from 'sharp';
+import { loadSharp } from '../../server/images/loadSharp';
 import type { PictureRecipe } from './pictureRecipes';
 
 /** In pixels and degrees; `x` and `y` locate the center. */
@@ -86,6 +87,7 @@ async function renderEmojiLayers(
   emoji: string,
   { x, y, size, angle }: Placement,
 ): Promise<OverlayOptions[]> {
+  const sharp = await loadSharp();
   const { margin } = SHADOW;
   const { data, info } = await sharp(resolveEmojiPath(emoji))
     .resize(size)
@@ -119,6 +121,7 @@ async function renderEmojiLayers(
 
 /** Returns a PNG. */
 export async function renderPicture(recipe: PictureRecipe): Promise<Buffer> {
+  const sharp = await loadSharp();
   const layout = selectLayout(recipe);
   const layers = await Promise.all(
     recipe.emoji.map((emoji, index) =>

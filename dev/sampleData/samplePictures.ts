@@ -8,6 +8,7 @@ import {
   type ImageVariant,
 } from '../../server/images/imageVariants';
 import { listPictureRecipes, type PictureRecipe } from './pictureRecipes';
+import { renderPicture } from './renderPicture';
 
 const CACHE_DIRECTORY = path.join(__dirname, '../../.cache/samplePictures');
 
@@ -16,11 +17,7 @@ interface SamplePicture {
   variants: ImageVariant[];
 }
 
-async function renderPictures(
-  recipes: PictureRecipe[],
-): Promise<SamplePicture[]> {
-  // Imported here, so that a cache hit does not load sharp.
-  const { renderPicture } = await import('./renderPicture');
+function renderPictures(recipes: PictureRecipe[]): Promise<SamplePicture[]> {
   return Promise.all(
     recipes.map(async recipe => ({
       imageId: recipe.imageId,
