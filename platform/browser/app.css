@@ -43,6 +43,8 @@ body {
 
 input {
   text-overflow: ellipsis;
+  /* Leaves room for the error message when a focused field scrolls into view. */
+  scroll-margin-bottom: 44px;
 }
 
 /* A phone-width column in a wide window. */
