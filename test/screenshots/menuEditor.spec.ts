@@ -1,5 +1,9 @@
 import { STAFF_EMAILS } from '../../dev/sampleData';
-import { getDialog, openRestaurantPage, pressButton } from '../e2e/support/console';
+import {
+  getDialog,
+  openRestaurantPage,
+  pressButton,
+} from '../e2e/support/console';
 import { captureScreen, test } from '../e2e/support/fixtures';
 import { selectCsvFile } from '../e2e/support/menuEditor';
 import { BURGER_MENU } from '../e2e/support/traveler';
@@ -12,7 +16,9 @@ test('menu editor', async ({ consolePage: page, server }) => {
 
   await pressButton(page, 'Edit Build Your Own Burger');
   await captureScreen(page, 'console-menu-item');
-  await page.getByRole('group', { name: 'Option group 1' }).evaluate(group => group.scrollIntoView());
+  await page
+    .getByRole('group', { name: 'Option group 1' })
+    .evaluate(group => group.scrollIntoView());
   await captureScreen(page, 'console-menu-item-options');
   await pressButton(page, 'Cancel');
 
@@ -36,12 +42,19 @@ test('menu for crew', async ({ consolePage: page, server }) => {
   await captureScreen(page, 'console-menu-crew');
 });
 
-test('menu with long names', async ({ consolePage: page, server, operator }) => {
-  await operator.post(`/partner/restaurants/${BURGER_MENU.restaurant.id}/items`, {
-    name: 'Slow-Roasted Heritage Pork Shoulder Sandwich with Caramelized Onions and Chimichurri',
-    category: 'Seasonal specials from the smokehouse',
-    priceCents: 99_950,
-  });
+test('menu with long names', async ({
+  consolePage: page,
+  server,
+  operator,
+}) => {
+  await operator.post(
+    `/partner/restaurants/${BURGER_MENU.restaurant.id}/items`,
+    {
+      name: 'Slow-Roasted Heritage Pork Shoulder Sandwich with Caramelized Onions and Chimichurri',
+      category: 'Seasonal specials from the smokehouse',
+      priceCents: 99_950,
+    },
+  );
   await openRestaurantPage(page, server, 'menu');
   await page.getByRole('button', { name: /^Seasonal specials/ }).click();
   await captureScreen(page, 'console-menu-long-names');
@@ -65,7 +78,10 @@ test('menu import', async ({ consolePage: page, server }) => {
   await pressButton(page, 'Import CSV');
   await captureScreen(page, 'console-import');
 
-  await selectCsvFile(page, 'name,price\nTea,S 3.00 / L 4.00\nEggs, any style,9.00\nPie,');
+  await selectCsvFile(
+    page,
+    'name,price\nTea,S 3.00 / L 4.00\nEggs, any style,9.00\nPie,',
+  );
   await page.getByText('3 problems to fix').waitFor();
   await captureScreen(page, 'console-import-problems');
 
@@ -101,7 +117,10 @@ test('settings', async ({ consolePage: page, server, operator }) => {
   await page.getByRole('button', { name: 'Print sign' }).waitFor();
   await captureScreen(page, 'console-settings');
 
-  const scrollToHeading = name => page.getByRole('heading', { name }).evaluate(heading => heading.closest('section').scrollIntoView());
+  const scrollToHeading = name =>
+    page
+      .getByRole('heading', { name })
+      .evaluate(heading => heading.closest('section').scrollIntoView());
   await scrollToHeading('Pickup');
   await captureScreen(page, 'console-settings-pickup');
 

@@ -1,5 +1,9 @@
 import { getPayButton, startCheckout } from '../e2e/support/checkout';
-import { fillCardFields, openPaymentPage, test } from '../e2e/support/paypalCheckout';
+import {
+  fillCardFields,
+  openPaymentPage,
+  test,
+} from '../e2e/support/paypalCheckout';
 import { captureWithText } from './captureWithText';
 
 test('the payment page', async ({ page, context, traveler: _traveler }) => {
@@ -12,7 +16,11 @@ test('the payment page', async ({ page, context, traveler: _traveler }) => {
   await paymentPage.goto(popup.url());
   await captureWithText(paymentPage, 'payment-page-card', 'Security code');
   await getPayButton(paymentPage).click();
-  await captureWithText(paymentPage, 'payment-page-invalid', 'Enter a valid card');
+  await captureWithText(
+    paymentPage,
+    'payment-page-invalid',
+    'Enter a valid card',
+  );
   await fillCardFields(paymentPage);
   await getPayButton(paymentPage).click();
   await captureWithText(paymentPage, 'payment-page-approved', 'One more step');

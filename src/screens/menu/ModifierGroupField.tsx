@@ -10,11 +10,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ChoiceRow from '../../components/ChoiceRow';
 import { colors, spacing } from '../../theme';
-import {
-  countSelectedOptions,
-  isRadioGroup,
-  toggleOption,
-} from './optionSelection';
+import { countSelectedOptions, isRadioGroup } from './optionSelection';
 
 interface ModifierGroupFieldProps {
   group: ModifierGroup;
