@@ -7,14 +7,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announceMessage } from '../hooks/useAnnouncement';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
-import {
-  colors,
-  HEADER_HEIGHT,
-  radii,
-  shadows,
-  spacing,
-  typography,
-} from '../theme';
+import { colors, radii, shadows, spacing, typography } from '../theme';
 
 const FLASH_OPTIONS = {
   success: { backgroundColor: colors.successText, duration: 2500 },
@@ -58,8 +51,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    // Leaves the Back button uncovered.
-    marginTop: HEADER_HEIGHT,
     pointerEvents: 'box-none',
   },
   message: { minHeight: 0, borderRadius: radii.section, ...shadows.floating },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, HEADER_HEIGHT, spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import AppText from './AppText';
 import BackButton from './BackButton';
 
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: HEADER_HEIGHT,
+    minHeight: 60,
     padding: spacing.sm,
   },
   titles: { flex: 1 },

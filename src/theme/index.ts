@@ -25,7 +25,6 @@ export const radii = {
 } as const;
 
 export const MIN_TARGET_SIZE = 44;
-export const HEADER_HEIGHT = 60;
 export const ANIMATION_DURATION_MS = 250;
 
 export const shadows = {
