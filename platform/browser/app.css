@@ -42,7 +42,6 @@ body {
 }
 
 input {
-  text-overflow: ellipsis;
   /* Leaves room for the error message when a focused field scrolls into view. */
   scroll-margin-bottom: 44px;
 }

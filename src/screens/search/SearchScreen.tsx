@@ -37,7 +37,7 @@ export default function SearchScreen() {
         <ScreenHeader title={`Search ${airport.code}`}>
           <SearchField
             autoFocus
-            label="Dish, restaurant or cuisine"
+            label="Dish or restaurant"
             value={text}
             onChangeText={setText}
             style={styles.field}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-const SEARCH_LABEL = 'Dish, restaurant or cuisine';
+const SEARCH_LABEL = 'Dish or restaurant';
 
 describe('Home', () => {
   test("a terminal chip hides other terminals' restaurants", async () => {
