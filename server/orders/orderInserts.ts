@@ -1,13 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/database';
-import { buildColumnList, type JsonRow } from '../database/jsonRows';
 import { executePrepared } from '../database/preparedStatements';
 import { buildJobInsert, type JobRow } from '../jobs/jobRows';
+import { type OrderWrite, serializeOrderWrites } from './orderWrites';
 
-export interface OrderInsert {
+export interface OrderInsert extends OrderWrite {
   userId: string;
-  orderColumns: JsonRow;
-  paymentColumns: JsonRow;
   jobRows: JobRow[];
 }
 
@@ -17,15 +15,8 @@ export async function applyOrderInserts(
   inserts: OrderInsert[],
   lockWaitPolicy: RawBuilder<unknown>,
 ): Promise<OrderInsert[]> {
-  const orderColumns = buildColumnList(
-    inserts.map(insert => insert.orderColumns),
-  );
-  const paymentColumns = buildColumnList(
-    inserts.map(insert => insert.paymentColumns),
-  );
-  const insertsJson = JSON.stringify(
-    inserts.map((insert, index) => ({ ...insert, index })),
-  );
+  const { orderColumns, paymentColumns, writesJson } =
+    serializeOrderWrites(inserts);
   const jobInsert = buildJobInsert(
     sql`SELECT jsonb_array_elements("jobRows") FROM applied`,
   );
@@ -33,7 +24,7 @@ export async function applyOrderInserts(
     db,
     sql<{ index: number }>`
       WITH applied AS (
-        SELECT inserts.* FROM jsonb_to_recordset(${insertsJson}) AS inserts (
+        SELECT inserts.* FROM jsonb_to_recordset(${writesJson}) AS inserts (
           index int, "userId" uuid, "orderColumns" jsonb, "paymentColumns" jsonb, "jobRows" jsonb
         ), LATERAL (
           SELECT FROM users WHERE id = "userId" FOR KEY SHARE ${lockWaitPolicy}

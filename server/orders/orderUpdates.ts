@@ -1,17 +1,15 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/database';
-import { buildColumnList, type JsonRow } from '../database/jsonRows';
 import {
   buildAnyOperand,
   executePrepared,
 } from '../database/preparedStatements';
 import { ORDER_CHANGED_CHANNEL, type OrderChangedEvent } from './orderEvents';
+import { type OrderWrite, serializeOrderWrites } from './orderWrites';
 
-export interface OrderUpdate {
+export interface OrderUpdate extends OrderWrite {
   orderId: string;
   expectedVersion: number;
-  orderColumns: JsonRow;
-  paymentColumns: JsonRow;
   /** Published when the update commits. */
   event: OrderChangedEvent | null;
 }
@@ -26,15 +24,8 @@ export async function applyOrderUpdates(
   lockWaitPolicy: RawBuilder<unknown>,
 ): Promise<OrderUpdate[]> {
   const orderIds = updates.map(update => update.orderId);
-  const orderColumns = buildColumnList(
-    updates.map(update => update.orderColumns),
-  );
-  const paymentColumns = buildColumnList(
-    updates.map(update => update.paymentColumns),
-  );
-  const updatesJson = JSON.stringify(
-    updates.map((update, index) => ({ ...update, index })),
-  );
+  const { orderColumns, paymentColumns, writesJson } =
+    serializeOrderWrites(updates);
   const channelName = ORDER_CHANGED_CHANNEL.name;
   const rows = await executePrepared(
     db,
@@ -46,7 +37,7 @@ export async function applyOrderUpdates(
         UPDATE orders SET (${orderColumns}) = (
           SELECT ${orderColumns} FROM jsonb_populate_record(orders, "orderColumns")
         )
-        FROM locked_orders JOIN jsonb_to_recordset(${updatesJson}) AS updates (
+        FROM locked_orders JOIN jsonb_to_recordset(${writesJson}) AS updates (
           index int, "orderId" uuid, "expectedVersion" int,
           "orderColumns" jsonb, "paymentColumns" jsonb, event text
         ) ON "orderId" = locked_orders.id
