@@ -137,13 +137,16 @@ describe('two servers on one database', () => {
 });
 
 describe('the build', () => {
+  async function fetchEntryScript(clientName: string, headers?) {
+    const guest = createApiClient(servers[0].url);
+    const html = String((await guest.get(`/${clientName}/`)).body);
+    return guest.get(html.match(/src="([^"]+\.js)"/)![1], headers);
+  }
+
   test.each(['app', 'console', 'pay'])(
     'serves /%s with a precompressed script',
     async name => {
-      const guest = createApiClient(servers[0].url);
-      const html = String((await guest.get(`/${name}/`)).body);
-
-      const script = await guest.get(html.match(/src="([^"]+\.js)"/)![1], {
+      const script = await fetchEntryScript(name, {
         'accept-encoding': 'br',
       });
 
@@ -153,10 +156,7 @@ describe('the build', () => {
   );
 
   test("starts the app's script with V8's compile hint", async () => {
-    const guest = createApiClient(servers[0].url);
-    const html = String((await guest.get('/app/')).body);
-
-    const script = await guest.get(html.match(/src="([^"]+\.js)"/)![1]);
+    const script = await fetchEntryScript('app');
 
     expect(String(script.body)).toMatch(/^\/\/# allFunctionsCalledOnLoad\n/);
   });
