@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { getSampleMenu } from '../../../dev/sampleData';
 
 /** The button whose name starts with `text`. */
@@ -49,10 +49,18 @@ export async function scrollToButton(page: Page, text: string) {
   return button;
 }
 
+/** Waits until the sheet's bottom edge is on screen and receives pointer events. */
+async function waitForSlideIn(sheet: Locator) {
+  await sheet.page().waitForFunction(element => {
+    const { left, bottom } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(left, bottom - 1));
+  }, await sheet.elementHandle());
+}
+
 export async function openItemSheet(page: Page, itemName: string) {
   await (await scrollToButton(page, itemName)).click();
   const sheet = page.getByRole('dialog', { name: itemName });
-  await expect(sheet.getByRole('button').last()).toBeInViewport({ ratio: 1 });
+  await waitForSlideIn(sheet);
   return sheet;
 }
 
