@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetFocus } from '../hooks/useSheetFocus';
 import { requestSheetClose, useSheetStore } from '../store/sheetStore';
+import SheetTouchBlocker from './SheetTouchBlocker';
 
 /**
  * Renders sheets above `children`, which an open sheet hides from screen readers.
@@ -44,6 +45,7 @@ export default function SheetHost({ children }: { children: ReactNode }) {
           ]}
         >
           {element}
+          {status === 'open' && <SheetTouchBlocker />}
         </View>
       ))}
     </>

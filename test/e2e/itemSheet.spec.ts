@@ -16,6 +16,17 @@ test('a tap on the backdrop closes the sheet', async ({ page }) => {
   await expect(sheet).toBeHidden();
 });
 
+test('a tap during the slide-in does not close the sheet', async ({ page }) => {
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await getButton(page, 'Classic Burger').click();
+  await page.clock.runFor(100);
+
+  await page.mouse.click(195, 10);
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Add to cart')).toBeInViewport({ ratio: 1 });
+});
+
 test('the sheet opens again after it was dragged down', async ({ page }) => {
   const sheet = await openItemSheet(page, 'Classic Burger');
   await page.mouse.move(150, 320);
