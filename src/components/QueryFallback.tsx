@@ -9,12 +9,15 @@ interface QueryFallbackProps {
   query: { error: unknown; refetch(): unknown };
   /** Shown while loading. */
   placeholder?: ReactNode;
+  /** Shown below the offline or error state. */
+  errorFooter?: ReactNode;
 }
 
 /** Render it while a query has no data. It shows the loading, offline or error state. */
 export default function QueryFallback({
   query,
   placeholder = <SkeletonList />,
+  errorFooter,
 }: QueryFallbackProps) {
   const paddingBottom = useFloatingBarInset();
   if (!query.error) {
@@ -29,6 +32,7 @@ export default function QueryFallback({
         message={getErrorMessage(query.error)}
         action={{ label: 'Try again', onPress: () => query.refetch() }}
       />
+      {errorFooter}
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_SESSION_TOKEN } from '../../dev/app/fakeApiData';
-import { ApiError } from '../../src/api/ApiError';
+import { ApiError, createOfflineError } from '../../src/api/ApiError';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import {
   getCurrentRouteName,
@@ -89,6 +89,22 @@ describe('sign-out', () => {
     expect(await readDeviceStorage()).not.toContain(order.id);
     expect(services.secureStorage.deleteToken).toHaveBeenCalled();
     expect(services.receiptFiles.deleteAllFiles).toHaveBeenCalled();
+  });
+
+  test('is offered when the account fails to load', async () => {
+    const { services } = await renderApp({
+      path: 'account',
+      isSignedIn: true,
+      prepare: ({ api }) =>
+        jest
+          .spyOn(api.account, 'getAccount')
+          .mockRejectedValue(createOfflineError()),
+    });
+    await screen.findByText('No connection');
+
+    await signOut();
+
+    expect(services.secureStorage.deleteToken).toHaveBeenCalled();
   });
 
   test('is completed at launch if only the token was removed', async () => {

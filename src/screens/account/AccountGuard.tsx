@@ -7,12 +7,16 @@ import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { createAccountQuery } from '../../queries/account';
 
+interface AccountGuardProps {
+  errorFooter?: ReactNode;
+  children(user: User): ReactNode;
+}
+
 /** Renders its children once the signed-in user's account has loaded. */
 export default function AccountGuard({
+  errorFooter,
   children,
-}: {
-  children(user: User): ReactNode;
-}) {
+}: AccountGuardProps) {
   const { api } = useServices();
   const query = useQuery({
     ...createAccountQuery(api),
@@ -25,7 +29,11 @@ export default function AccountGuard({
       title="Your Preboard account"
       message="Sign in to save payment methods, keep favorites and hear when your food is ready."
     >
-      {query.data ? children(query.data) : <QueryFallback query={query} />}
+      {query.data ? (
+        children(query.data)
+      ) : (
+        <QueryFallback query={query} errorFooter={errorFooter} />
+      )}
     </SignInGuard>
   );
 }

@@ -1,36 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { User } from '../../../core/api/account';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
-import { requestConfirmation } from '../../components/ConfirmDialog';
 import Divider from '../../components/Divider';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
-import { useSession } from '../../context/SessionContext';
 import { useAirports } from '../../queries/catalog';
 import AccountGuard from './AccountGuard';
 import IdentityCard from './IdentityCard';
 import NotificationSetting from './NotificationSetting';
+import { useConfirmedSignOut } from './useConfirmedSignOut';
 
 function AccountSettings({ user }: { user: User }) {
   const navigation = useNavigation();
-  const { signOut } = useSession();
+  const signOut = useConfirmedSignOut();
   const defaultAirport = useAirports().data?.find(
     ({ id }) => id === user.defaultAirportId,
   );
-
-  async function confirmAndSignOut() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Sign out?',
-      message:
-        'Your orders, pickup codes and receipts leave this device until you sign in again.',
-      confirmLabel: 'Yes, sign out',
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
 
   return (
     <ScrollContent>
@@ -78,9 +66,7 @@ function AccountSettings({ user }: { user: User }) {
           icon="log-out-outline"
           tone="neutral"
           title="Sign out"
-          onPress={() => {
-            void confirmAndSignOut();
-          }}
+          onPress={signOut}
         />
         <Divider />
         <ListRow
@@ -95,9 +81,16 @@ function AccountSettings({ user }: { user: User }) {
 }
 
 export default function AccountScreen() {
+  const signOut = useConfirmedSignOut();
   return (
     <Screen header={<ScreenHeader title="Account" showBack={false} />}>
-      <AccountGuard>{user => <AccountSettings user={user} />}</AccountGuard>
+      <AccountGuard
+        errorFooter={
+          <Button label="Sign out" variant="text" onPress={signOut} />
+        }
+      >
+        {user => <AccountSettings user={user} />}
+      </AccountGuard>
     </Screen>
   );
 }
