@@ -7,7 +7,15 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announceMessage } from '../hooks/useAnnouncement';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
-import { colors, radii, shadows, spacing, typography } from '../theme';
+import { useIsDetailScreenOpen } from '../navigation/useIsDetailScreenOpen';
+import {
+  colors,
+  MIN_TARGET_SIZE,
+  radii,
+  shadows,
+  spacing,
+  typography,
+} from '../theme';
 
 const FLASH_OPTIONS = {
   success: { backgroundColor: colors.successText, duration: 2500 },
@@ -28,10 +36,14 @@ export function showFlash(
 export default function FlashMessageHost() {
   const safeArea = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
+  const backButtonWidth = useIsDetailScreenOpen() ? MIN_TARGET_SIZE : 0;
   // FlashMessage does not clear its auto-hide timer on unmount.
   useLayoutEffect(() => hideMessage, []);
   return (
-    <View role="status" style={[styles.host, { top: safeArea.top }]}>
+    <View
+      role="status"
+      style={[styles.host, { top: safeArea.top, left: backButtonWidth }]}
+    >
       <FlashMessage
         floating
         position="top"
@@ -53,7 +65,16 @@ const styles = StyleSheet.create({
     left: 0,
     pointerEvents: 'box-none',
   },
-  message: { minHeight: 0, borderRadius: radii.section, ...shadows.floating },
+  message: {
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: spacing.xs,
+    marginRight: spacing.sm,
+    marginLeft: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.section,
+    ...shadows.floating,
+  },
   title: { ...typography.label, color: colors.onFill },
   description: { ...typography.body, color: colors.onFill },
 });

@@ -1,5 +1,6 @@
 import { getSampleMenu } from '../../dev/sampleData';
 import { expect, test } from './support/fixtures';
+import { pauseClock } from './support/pauseClock';
 import {
   chooseAirport,
   getButton,
@@ -87,6 +88,18 @@ test("Back from a first visit's menu link opens that airport's Home", async ({
   await getButton(page, 'Back').click();
 
   await expect(getVisibleText(page, 'JFK · New York')).toBeVisible();
+});
+
+test('a flash message leaves Back uncovered', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-write']);
+  await openMenu(page);
+  await pauseClock(page);
+
+  await getButton(page, 'Share menu').click();
+
+  const message = await page.getByText('Link copied').boundingBox();
+  const backButton = await getButton(page, 'Back').boundingBox();
+  expect(message.x).toBeGreaterThan(backButton.x + backButton.width);
 });
 
 test('an airport link selects that airport', async ({ page }) => {

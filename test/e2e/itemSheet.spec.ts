@@ -1,4 +1,5 @@
 import { expect } from './support/fixtures';
+import { pauseClock } from './support/pauseClock';
 import { test } from './support/traveler';
 import { getButton, openItemSheet, openMenu } from './support/shopping';
 
@@ -17,7 +18,7 @@ test('a tap on the backdrop closes the sheet', async ({ page }) => {
 });
 
 test('a tap during the slide-in does not close the sheet', async ({ page }) => {
-  await page.clock.pauseAt(Date.now() + 10_000);
+  await pauseClock(page);
   await getButton(page, 'Classic Burger').click();
   await page.clock.runFor(100);
 
