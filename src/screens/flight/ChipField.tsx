@@ -52,10 +52,5 @@ export default function ChipField<Value>({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
