@@ -91,6 +91,11 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').fill('dumplings');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'search-loading');
+  await page.route('**/search?*', async route =>
+    route.fulfill({ response: await route.fetch(), status: 500 }),
+  );
+  await page.getByRole('searchbox').fill('burger');
+  await captureWithText(page, 'search-error', 'only match');
   await page.unroute('**/search?*');
   await page.context().setOffline(true);
   await page.getByRole('searchbox').fill('coffee');
