@@ -34,3 +34,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('../../../src/navigation/usePreloadedTabs', () => ({
   usePreloadedTabs: () => [],
 }));
+
+// With a cold cache, the first render also transforms React Native's lazily required modules.
+jest.setTimeout(180_000);
