@@ -1,3 +1,4 @@
+import type { Route } from '@react-navigation/native';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiErrorBody } from '../../../core/api/common';
 import type { Order, OrderLine } from '../../../core/api/orders';
@@ -31,14 +32,14 @@ export function completeCheckout(queryClient: QueryClient, order: Order): void {
   storeOrder(queryClient, order);
 
   if (isCheckoutOpen()) {
-    // The existing Tabs route is kept, so that Home does not remount.
-    const tabsKey = navigationRef
+    // The Tabs route keeps its key and nested state, so that no tab remounts.
+    const tabsRoute: Route<string> | undefined = navigationRef
       .getRootState()
-      ?.routes.find(route => route.name === 'Tabs')?.key;
+      ?.routes.find(route => route.name === 'Tabs');
     navigationRef.reset({
       index: 1,
       routes: [
-        { name: 'Tabs', key: tabsKey },
+        { ...tabsRoute, name: 'Tabs' },
         { name: 'OrderTracking', params },
       ],
     });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../core/time';
 import { buildFakeOrder } from '../../../dev/app/fakeApiData';
 import { ApiError, createOfflineError } from '../../../src/api/ApiError';
+import { navigationRef } from '../../../src/navigation/navigationRef';
 import { setCartPickupAt, useCartStore } from '../../../src/store/cartStore';
 import {
   saveCheckoutAttempt,
@@ -85,6 +86,23 @@ describe('paying', () => {
       SAVED_CARD.id,
     );
     expect(services.payments.requestApproval).not.toHaveBeenCalled();
+  });
+
+  test('the tabs keep their state', async () => {
+    await renderCheckout(addSavedCard);
+    await findEnabledPayButton();
+    act(() =>
+      navigationRef.navigate('Tabs', { screen: 'Offers' }, { pop: true }),
+    );
+    act(() => navigationRef.navigate('Checkout'));
+    const [tabsRoute] = navigationRef.getRootState().routes;
+
+    await pressPay();
+    await waitForTracking();
+
+    expect(navigationRef.getRootState().routes[0].state).toEqual(
+      tabsRoute.state,
+    );
   });
 
   test('two taps in one frame send one order', async () => {
