@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { createLazyComponent } from '../../src/components/createLazyComponent';
 import type {
   IndoorMapProps,
   PrepareIndoorMap,
@@ -6,21 +6,21 @@ import type {
 import { fonts } from '../../src/theme';
 
 const importPlanViewer = () => import('../../planViewer/PlanViewer');
-const PlanViewer = lazy(importPlanViewer);
+const PlanViewer = createLazyComponent(importPlanViewer, () => null);
 
 /** The browser draws the plan's vectors, so it needs the viewer's code and no overlay. */
 export const prepareIndoorMap: PrepareIndoorMap = async () => {
+  // Unlike `preload`, the import rejects when the download fails.
   await importPlanViewer();
+  await PlanViewer.preload();
 };
 
 export default function IndoorMap(props: IndoorMapProps) {
   return (
-    <Suspense>
-      <PlanViewer
-        {...props}
-        font={`12px ${fonts.semiBold}`}
-        isInteractive={props.onPinsPress !== undefined}
-      />
-    </Suspense>
+    <PlanViewer
+      {...props}
+      font={`12px ${fonts.semiBold}`}
+      isInteractive={props.onPinsPress !== undefined}
+    />
   );
 }
