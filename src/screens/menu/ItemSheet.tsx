@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { MenuItem, ModifierGroup } from '../../../core/api/menus';
 import type { OrderLine } from '../../../core/api/orders';
 import { MAX_ITEM_NOTE_LENGTH } from '../../../core/limits';
@@ -18,6 +12,7 @@ import RemoteImage from '../../components/RemoteImage';
 import SheetContent from '../../components/SheetContent';
 import SheetModal from '../../components/SheetModal';
 import SheetTextField from '../../components/SheetTextField';
+import { useIsFirstPaintDone } from '../../hooks/useIsFirstPaintDone';
 import ItemFacts from './ItemFacts';
 import ModifierGroupField from './ModifierGroupField';
 import {
@@ -45,7 +40,7 @@ function ItemForm({ item, editedLine, onSubmit, onClose }: ItemSheetProps) {
   const height = useCoverHeight();
   const coverStyle = useMemo(() => ({ height }), [height]);
   // The slide's first frames show only the top of the sheet, so the rest renders afterwards.
-  const hasDetails = useDeferredValue(true, false);
+  const hasDetails = useIsFirstPaintDone();
 
   const groups = item.modifierGroups;
   const options = listAvailableOptions(selectedIds, groups);

@@ -5,6 +5,7 @@ import DietaryChips from '../../components/DietaryChips';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
+import { useIsFirstPaintDone } from '../../hooks/useIsFirstPaintDone';
 import { selectAirport, useAirportStore } from '../../store/airportStore';
 import { spacing } from '../../theme';
 import AirportList from '../airportPicker/AirportList';
@@ -21,7 +22,7 @@ export default function SearchScreen() {
     useThrottledValue(text.trim(), SEARCH_INTERVAL_MS),
   );
   // The field and the keyboard open first.
-  const hasResults = useDeferredValue(true, false);
+  const hasResults = useIsFirstPaintDone();
 
   if (!airport) {
     return (
