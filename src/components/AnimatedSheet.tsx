@@ -64,7 +64,10 @@ function SheetBody({ id }: Pick<AnimatedSheetProps, 'id'>) {
 }
 
 function AnimatedSheet({ id, isTall }: AnimatedSheetProps) {
-  const [initialIndex] = useState(() => (isSheetPreloaded(id) ? -1 : 0));
+  // A sheet that is not tall stays closed until it has content to measure, and then opens by itself.
+  const [initialIndex] = useState(() =>
+    isTall && isSheetPreloaded(id) ? -1 : 0,
+  );
   const topInset = useSafeAreaInsets().top + spacing.xxl;
   // Until BottomSheet knows its container's height, it ignores `expand`.
   const containerLayout = useSharedValue({

@@ -1,19 +1,11 @@
 import SheetContent, { type SheetContentProps } from './SheetContent';
 import SheetModal from './SheetModal';
 
-interface SheetProps extends SheetContentProps {
-  /** `onClose` must set it to false. */
-  visible: boolean;
-}
-
-/** A modal bottom sheet, as tall as its content. */
-export default function Sheet({ visible, ...contentProps }: SheetProps) {
-  if (!visible) {
-    return null;
-  }
+/** A modal bottom sheet, as tall as its content. Open while mounted. */
+export default function Sheet(props: SheetContentProps) {
   return (
-    <SheetModal onClose={contentProps.onClose}>
-      <SheetContent {...contentProps} />
+    <SheetModal onClose={props.onClose}>
+      <SheetContent {...props} />
     </SheetModal>
   );
 }

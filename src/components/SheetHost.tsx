@@ -1,7 +1,11 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetFocus } from '../hooks/useSheetFocus';
-import { requestSheetClose, useSheetStore } from '../store/sheetStore';
+import {
+  hasOpenSheet,
+  requestSheetClose,
+  useSheetStore,
+} from '../store/sheetStore';
 import SheetTouchBlocker from './SheetTouchBlocker';
 
 /**
@@ -9,8 +13,8 @@ import SheetTouchBlocker from './SheetTouchBlocker';
  * Unlike BottomSheetModalProvider, it loads no animation or gesture library at launch.
  */
 export default function SheetHost({ children }: { children: ReactNode }) {
-  const sheets = Object.entries(useSheetStore());
-  const isCovered = sheets.some(([, sheet]) => sheet.status === 'open');
+  const sheets = useSheetStore();
+  const isCovered = hasOpenSheet(sheets);
   // Changing `inert` recalculates every descendant's style, so it waits until the tap has painted.
   const isInert = useDeferredValue(isCovered);
   const { sheetRef, recordOpener } = useSheetFocus(isInert);
@@ -25,7 +29,7 @@ export default function SheetHost({ children }: { children: ReactNode }) {
       >
         {children}
       </View>
-      {sheets.map(([id, { element, status }]) => (
+      {Object.entries(sheets).map(([id, { element, status }]) => (
         <View
           key={id}
           ref={status === 'open' ? sheetRef : undefined}

@@ -12,6 +12,7 @@ import {
   findPreloadedSheetId,
   markSheetClosing,
   setSheet,
+  useSheetStore,
 } from '../store/sheetStore';
 import AnimatedSheet from './AnimatedSheet';
 
@@ -33,12 +34,20 @@ export default function SheetModal({
   children,
 }: SheetModalProps) {
   const newId = useId();
-  const [id] = useState(() => (isTall && findPreloadedSheetId()) || newId);
+  const [id] = useState(
+    () => findPreloadedSheetId(useSheetStore.getState(), isTall) ?? newId,
+  );
   const navigation = useNavigation();
 
   useLayoutEffect(() => {
     const element = <AnimatedSheet id={id} isTall={isTall} />;
-    setSheet(id, { element, content: children, status: 'open', onClose });
+    setSheet(id, {
+      element,
+      isTall,
+      content: children,
+      status: 'open',
+      onClose,
+    });
   }, [id, isTall, children, onClose]);
 
   useEffect(() => {

@@ -1,26 +1,37 @@
-import { useEffect, useId } from 'react';
-import { isSheetPreloaded, removeSheet, setSheet } from '../store/sheetStore';
+import { useEffect } from 'react';
+import {
+  findPreloadedSheetId,
+  hasOpenSheet,
+  setSheet,
+  useSheetStore,
+} from '../store/sheetStore';
 import { ANIMATION_DURATION_MS } from '../theme';
 import AnimatedSheet from './AnimatedSheet';
 
-/** Mounts an empty sheet in advance. The next tall SheetModal takes it over, and renders only its content. */
-export default function SheetPreloader() {
-  const id = useId();
+let preloadCount = 0;
+
+function preloadSheet(isTall: boolean): void {
+  const id = `preloaded-${++preloadCount}`;
+  const element = <AnimatedSheet id={id} isTall={isTall} />;
+  setSheet(id, { element, isTall, status: 'preloaded' });
+}
+
+/** Keeps an empty sheet mounted. The next SheetModal with the same `isTall` takes it over, and renders only its content. */
+export default function SheetPreloader({ isTall = false }) {
+  const shouldPreload = useSheetStore(
+    sheets => !hasOpenSheet(sheets) && !findPreloadedSheetId(sheets, isTall),
+  );
 
   useEffect(() => {
-    const element = <AnimatedSheet id={id} isTall />;
-    // The delay lets the previous sheet slide out.
-    const timer = setTimeout(
-      () => setSheet(id, { element, status: 'preloaded' }),
-      ANIMATION_DURATION_MS,
-    );
-    return () => {
-      clearTimeout(timer);
-      if (isSheetPreloaded(id)) {
-        removeSheet(id);
-      }
-    };
-  }, [id]);
+    if (shouldPreload) {
+      // The delay lets the previous sheet slide out.
+      const timer = setTimeout(
+        () => preloadSheet(isTall),
+        ANIMATION_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [shouldPreload, isTall]);
 
   return null;
 }

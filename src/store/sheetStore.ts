@@ -4,21 +4,33 @@ import { create } from 'zustand';
 interface HostedSheet {
   /** The AnimatedSheet, which renders `content`. */
   element: ReactElement;
+  isTall: boolean;
   content?: ReactNode;
   /** A preloaded sheet is mounted, empty and hidden. A closing one is sliding out. */
   status: 'preloaded' | 'open' | 'closing';
   onClose?(): void;
 }
 
+type HostedSheets = Record<string, HostedSheet>;
+
 /** The sheets that SheetHost renders, by id. */
-export const useSheetStore = create<Record<string, HostedSheet>>(() => ({}));
+export const useSheetStore = create<HostedSheets>(() => ({}));
 
 export function isSheetPreloaded(id: string): boolean {
   return useSheetStore.getState()[id]?.status === 'preloaded';
 }
 
-export function findPreloadedSheetId(): string | undefined {
-  return Object.keys(useSheetStore.getState()).find(isSheetPreloaded);
+export function hasOpenSheet(sheets: HostedSheets): boolean {
+  return Object.values(sheets).some(sheet => sheet.status === 'open');
+}
+
+export function findPreloadedSheetId(
+  sheets: HostedSheets,
+  isTall: boolean,
+): string | undefined {
+  return Object.keys(sheets).find(
+    id => sheets[id]?.status === 'preloaded' && sheets[id].isTall === isTall,
+  );
 }
 
 export function setSheet(id: string, sheet: HostedSheet): void {

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../api/ApiError';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import SheetPreloader from '../../components/SheetPreloader';
 import { useIsOffline } from '../../connection/connectionState';
 import type { CartSummary } from '../../hooks/useCartSummary';
 import { useCheckoutOutcome } from '../../queries/payments';
@@ -120,13 +121,15 @@ export default function CheckoutForm({ summary }: { summary: CartSummary }) {
         />
       )}
       <CheckoutBill cart={cart} />
-      <PaymentMethodSheet
-        visible={isSheetVisible}
-        choices={selection.choices}
-        selectedId={selection.selectedChoice?.id}
-        onSelect={selectChoice}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <SheetPreloader />
+      {isSheetVisible && (
+        <PaymentMethodSheet
+          choices={selection.choices}
+          selectedId={selection.selectedChoice?.id}
+          onSelect={selectChoice}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </Screen>
   );
 }

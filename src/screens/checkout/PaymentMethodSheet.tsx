@@ -8,7 +8,6 @@ import { colors, radii, spacing } from '../../theme';
 import type { PaymentChoice } from './usePaymentSelection';
 
 interface PaymentMethodSheetProps {
-  visible: boolean;
   choices: PaymentChoice[];
   selectedId: string | undefined;
   onSelect(choice: PaymentChoice): void;
@@ -16,14 +15,13 @@ interface PaymentMethodSheetProps {
 }
 
 export default function PaymentMethodSheet({
-  visible,
   choices,
   selectedId,
   onSelect,
   onClose,
 }: PaymentMethodSheetProps) {
   return (
-    <Sheet visible={visible} title="Pay with" onClose={onClose}>
+    <Sheet title="Pay with" onClose={onClose}>
       <View role="radiogroup" aria-label="Payment method" style={styles.list}>
         {choices.map(choice => {
           const isSelected = choice.id === selectedId;

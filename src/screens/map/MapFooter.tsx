@@ -65,30 +65,28 @@ export default function MapFooter({ plan, restaurant }: MapFooterProps) {
           />
         </View>
       </ScrollView>
-      <Sheet
-        visible={isAboutVisible}
-        title="About this map"
-        onClose={() => setIsAboutVisible(false)}
-      >
-        {plan.isSchematic && (
+      {isAboutVisible && (
+        <Sheet title="About this map" onClose={() => setIsAboutVisible(false)}>
+          {plan.isSchematic && (
+            <AppText>
+              This is a schematic: its shapes, gates and distances are
+              approximate. Follow the airport's signs.
+            </AppText>
+          )}
           <AppText>
-            This is a schematic: its shapes, gates and distances are
-            approximate. Follow the airport's signs.
+            {plan.network.edges.length > 0
+              ? `Walk times assume a steady pace and leave out any wait at security. "Comfortable" means you reach your gate at least ${COMFORTABLE_SPARE_MINUTES} minutes before boarding.`
+              : "This map has no walkways, so we can't show walk times here."}
           </AppText>
-        )}
-        <AppText>
-          {plan.network.edges.length > 0
-            ? `Walk times assume a steady pace and leave out any wait at security. "Comfortable" means you reach your gate at least ${COMFORTABLE_SPARE_MINUTES} minutes before boarding.`
-            : "This map has no walkways, so we can't show walk times here."}
-        </AppText>
-        <AppText>
-          The blue dot can't tell which floor you are on. Your position never
-          leaves this device.
-        </AppText>
-        {plan.notice !== null && (
-          <AppText variant="caption">{plan.notice}</AppText>
-        )}
-      </Sheet>
+          <AppText>
+            The blue dot can't tell which floor you are on. Your position never
+            leaves this device.
+          </AppText>
+          {plan.notice !== null && (
+            <AppText variant="caption">{plan.notice}</AppText>
+          )}
+        </Sheet>
+      )}
     </ScreenFooter>
   );
 }

@@ -40,7 +40,6 @@ export default function PinSheet({
   );
   return (
     <Sheet
-      visible
       title={`${firstRestaurant.terminal}, level ${firstRestaurant.floor}`}
       footer={footer}
       onClose={onClose}

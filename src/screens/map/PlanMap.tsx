@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Restaurant } from '../../../core/api/restaurants';
 import { calculateBox } from '../../../core/plans/geometry';
@@ -10,6 +10,7 @@ import {
 import type { Route } from '../../../core/wayfinding/route';
 import { showFlash } from '../../components/FlashMessageHost';
 import IconButton from '../../components/IconButton';
+import SheetPreloader from '../../components/SheetPreloader';
 import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../theme';
 import type { AirportPlan } from '../../wayfinding/useAirportPlan';
@@ -92,8 +93,11 @@ export default function PlanMap({
       if (Math.max(width, height) > MIN_ZOOMABLE_SPAN_METERS) {
         setView(createPointsView(level, points));
       } else {
-        setSelectedId(pinIds.length === 1 ? pinIds[0] : undefined);
         setSheetIds(pinIds);
+        // A new selection lays out the map's labels again, which would delay the sheet.
+        startTransition(() =>
+          setSelectedId(pinIds.length === 1 ? pinIds[0] : undefined),
+        );
       }
     },
     [pins, level],
@@ -151,6 +155,7 @@ export default function PlanMap({
         </View>
       </View>
       <MapFooter plan={plan} restaurant={selectedRestaurant} />
+      <SheetPreloader />
       <PinSheet
         restaurants={restaurants.filter(({ id }) => sheetIds.includes(id))}
         destination={destination}

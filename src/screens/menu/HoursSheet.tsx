@@ -17,7 +17,7 @@ interface HoursSheetProps {
 export default function HoursSheet({ restaurant, onClose }: HoursSheetProps) {
   const now = useNow();
   return (
-    <Sheet visible title="Hours and pickup" onClose={onClose}>
+    <Sheet title="Hours and pickup" onClose={onClose}>
       <ListRow
         icon="location-outline"
         title={restaurant.terminal}

@@ -60,15 +60,14 @@ export default function MenuContent({ menu, initialItemId }: MenuContentProps) {
       >
         <CartBar />
       </View>
-      {openItem ? (
+      <SheetPreloader isTall />
+      {openItem && (
         <ItemSheet
           key={openItem.id}
           item={openItem}
           onSubmit={addLine}
           onClose={closeSheet}
         />
-      ) : (
-        <SheetPreloader />
       )}
     </View>
   );

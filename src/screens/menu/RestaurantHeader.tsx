@@ -12,7 +12,7 @@ import RestaurantBadges from '../../components/RestaurantBadges';
 import Touchable from '../../components/Touchable';
 import { useNow } from '../../connection/serverClock';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
-import { HoursSheet } from './lazySheets';
+import { HoursSheet, SheetPreloader } from './lazySheets';
 import { useCoverHeight } from './useCoverHeight';
 
 interface RestaurantHeaderProps {
@@ -73,6 +73,7 @@ function RestaurantHeader({ restaurant, topInset }: RestaurantHeaderProps) {
         </Touchable>
         <AvailabilityNotice restaurant={restaurant} />
       </View>
+      <SheetPreloader />
       {isHoursSheetOpen && (
         <HoursSheet
           restaurant={restaurant}

@@ -50,7 +50,7 @@ export async function scrollToButton(page: Page, text: string) {
 }
 
 /** Waits until the sheet's bottom edge is on screen and receives pointer events. */
-async function waitForSlideIn(sheet: Locator) {
+export async function waitForSlideIn(sheet: Locator) {
   await sheet.page().waitForFunction(element => {
     const { left, bottom } = element.getBoundingClientRect();
     return element.contains(document.elementFromPoint(left, bottom - 1));

@@ -1,12 +1,17 @@
 import { expect } from './support/fixtures';
 import { pauseClock } from './support/pauseClock';
 import { test } from './support/traveler';
-import { getButton, openItemSheet, openMenu } from './support/shopping';
+import {
+  getButton,
+  openItemSheet,
+  openMenu,
+  waitForSlideIn,
+} from './support/shopping';
 
 test.beforeEach(async ({ page }) => {
   await openMenu(page);
-  // The preloaded sheet is the only inert element.
-  await expect(page.locator('[inert]')).toBeAttached();
+  // The preloaded item and hours sheets are the only inert elements.
+  await expect(page.locator('[inert]')).toHaveCount(2);
 });
 
 test('a tap on the backdrop closes the sheet', async ({ page }) => {
@@ -49,6 +54,15 @@ test('a sheet that is opened again has an empty form', async ({ page }) => {
   await openItemSheet(page, 'Classic Burger');
 
   await expect(sheet.getByRole('textbox')).toHaveValue('');
+});
+
+test('a preloaded sheet opens as tall as its content', async ({ page }) => {
+  await page.getByRole('button', { name: /Hours$/ }).click();
+
+  const sheet = page.getByRole('dialog', { name: 'Hours and pickup' });
+  await waitForSlideIn(sheet);
+  await expect(sheet.getByText('local time')).toBeInViewport({ ratio: 1 });
+  expect((await sheet.boundingBox()).height).toBeLessThan(500);
 });
 
 test('Add to cart stays on screen when the window shrinks', async ({
