@@ -40,6 +40,16 @@ function repriceLine(line: CartLine, menu: Menu | undefined): RepricedLine {
   };
 }
 
+/** An unchanged line keeps its result, so that its row does not render again. */
+function createLineRepricer(menu: Menu | undefined) {
+  const results = new WeakMap<CartLine, RepricedLine>();
+  return (line: CartLine) => {
+    const result = results.get(line) ?? repriceLine(line, menu);
+    results.set(line, result);
+    return result;
+  };
+}
+
 export type CartSummary = NonNullable<ReturnType<typeof useCartSummary>>;
 
 /** The cart, checked and priced against the current menu and time. Null while it is empty. */
@@ -49,15 +59,13 @@ export function useCartSummary() {
   const { user } = useSession();
   const now = useNow();
   const menu = menuQuery.data;
-  const lines = useMemo(
-    () => cart.lines.map(line => repriceLine(line, menu)),
-    [cart.lines, menu],
-  );
+  const repricer = useMemo(() => createLineRepricer(menu), [menu]);
   if (!cart.restaurant) {
     return null;
   }
 
   const { note, pickupAt, coupon } = cart;
+  const lines = cart.lines.map(repricer);
   const restaurant = menu?.restaurant ?? cart.restaurant;
   const discount =
     coupon &&

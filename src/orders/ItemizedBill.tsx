@@ -1,30 +1,32 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OrderLine } from '../../core/api/orders';
 import { formatCents } from '../../core/money';
 import { calculateSubtotalCents, type OrderTotals } from '../../core/pricing';
 import AppText from '../components/AppText';
 import BillCard from '../components/BillCard';
+import { useDeferredTail } from '../hooks/useDeferredTail';
 import { colors, radii, spacing } from '../theme';
 
-function OrderLineRow({ line }: { line: OrderLine }) {
-  return (
-    <View accessible style={styles.line}>
-      <AppText variant="label" color="brandText">{`${line.quantity}×`}</AppText>
-      <View style={styles.details}>
-        <AppText variant="label">{line.name}</AppText>
-        {line.optionNames.length > 0 && (
-          <AppText variant="caption">{line.optionNames.join(', ')}</AppText>
-        )}
-        {Boolean(line.note) && (
-          <AppText variant="caption">{`“${line.note}”`}</AppText>
-        )}
-      </View>
-      <AppText variant="label">
-        {formatCents(calculateSubtotalCents([line]))}
-      </AppText>
+const VISIBLE_LINE_COUNT = 10;
+
+const OrderLineRow = memo(({ line }: { line: OrderLine }) => (
+  <View accessible style={styles.line}>
+    <AppText variant="label" color="brandText">{`${line.quantity}×`}</AppText>
+    <View style={styles.details}>
+      <AppText variant="label">{line.name}</AppText>
+      {line.optionNames.length > 0 && (
+        <AppText variant="caption">{line.optionNames.join(', ')}</AppText>
+      )}
+      {Boolean(line.note) && (
+        <AppText variant="caption">{`“${line.note}”`}</AppText>
+      )}
     </View>
-  );
-}
+    <AppText variant="label">
+      {formatCents(calculateSubtotalCents([line]))}
+    </AppText>
+  </View>
+));
 
 interface ItemizedBillProps {
   lines: OrderLine[];
@@ -39,9 +41,10 @@ export default function ItemizedBill({
   totals,
   couponCode,
 }: ItemizedBillProps) {
+  const renderedLines = useDeferredTail(lines, VISIBLE_LINE_COUNT);
   return (
     <BillCard title="Your order" totals={totals} couponCode={couponCode}>
-      {lines.map((line, index) => (
+      {renderedLines.map((line, index) => (
         <OrderLineRow key={index} line={line} />
       ))}
       {Boolean(note) && (

@@ -95,8 +95,12 @@ export function updateCartLine(
 
 /** Records that the user has seen the prices of `repricedLines`. */
 export function acceptCartPrices(repricedLines: CartLine[]): void {
+  const { lines } = useCartStore.getState();
+  const storedPrices = new Map(lines.map(line => [line.id, line.unitCents]));
   for (const { id, unitCents } of repricedLines) {
-    updateCartLine(id, { unitCents });
+    if (unitCents !== storedPrices.get(id)) {
+      updateCartLine(id, { unitCents });
+    }
   }
 }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { MAX_ORDER_NOTE_LENGTH } from '../../../core/limits';
 import BillCard from '../../components/BillCard';
 import Button from '../../components/Button';
@@ -14,13 +13,11 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import {
   setCartNote,
   setCartNotice,
-  updateCartLine,
   useCartStore,
 } from '../../store/cartStore';
 import CheckoutFlightWarning from '../../wayfinding/CheckoutFlightWarning';
-import ItemSheet from '../menu/ItemSheet';
 import CartFooter from './CartFooter';
-import CartLineRow from './CartLineRow';
+import CartLines from './CartLines';
 import CouponCard from './CouponCard';
 import PickupCard from './PickupCard';
 
@@ -30,8 +27,6 @@ export default function CartContent({ cart }: { cart: CartSummary }) {
   const notice = useCartStore(state => state.notice);
   const pickupOptions = usePickupOptions(restaurant);
   const refreshControl = usePullToRefresh(cart.menuQuery.refetch);
-  const [editedLineId, setEditedLineId] = useState<string | null>(null);
-  const editedLine = cart.lines.find(({ id }) => id === editedLineId);
   const pickup = cart.pickupAt === null ? pickupOptions.asap : cart.pickup;
 
   function openPickupTime() {
@@ -69,9 +64,7 @@ export default function CartContent({ cart }: { cart: CartSummary }) {
       ) : null}
       <CheckoutFlightWarning restaurant={restaurant} pickupAt={cart.pickupAt} />
       <Card>
-        {cart.lines.map(line => (
-          <CartLineRow key={line.id} line={line} onEdit={setEditedLineId} />
-        ))}
+        <CartLines lines={cart.lines} />
         <Button
           variant="secondary"
           size="small"
@@ -97,18 +90,6 @@ export default function CartContent({ cart }: { cart: CartSummary }) {
       </Card>
       <CouponCard cart={cart} />
       <BillCard totals={cart.totals} couponCode={cart.coupon?.code} />
-      {editedLine?.item && (
-        <ItemSheet
-          item={editedLine.item}
-          editedLine={editedLine}
-          onSubmit={line => {
-            updateCartLine(editedLine.id, line);
-            setEditedLineId(null);
-            return true;
-          }}
-          onClose={() => setEditedLineId(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -27,6 +27,12 @@ test('the total includes tax', async () => {
   expect(getPayButton()).toHaveTextContent(/\$21\.78/);
 });
 
+test('a long cart shows every line', async () => {
+  await renderCart(() => fillCart('Runway Burger', Array(12).fill('Hot Dog')));
+
+  await waitFor(() => expect(screen.getAllByText('Hot Dog')).toHaveLength(12));
+});
+
 test('removing every line shows the empty state', async () => {
   await renderCart();
 

@@ -10,12 +10,12 @@ export function fillCart(
   const menu = getSampleMenu(restaurantName);
   setCartLines(
     menu.restaurant,
-    itemNames.map(name => ({
+    itemNames.map((name, index) => ({
       ...buildOrderLine(getSampleItem(menu, name), {
         optionIds: [],
         quantity: 1,
       }).value,
-      id: name,
+      id: String(index),
     })),
   );
 }
