@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
     bottom: 0,
-    left: 0,
     pointerEvents: 'box-none',
   },
   message: {
