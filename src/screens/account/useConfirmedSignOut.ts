@@ -17,5 +17,7 @@ export function useConfirmedSignOut(): () => void {
     }
   }
 
-  return () => void confirmAndSignOut();
+  return () => {
+    void confirmAndSignOut();
+  };
 }
