@@ -5,15 +5,13 @@ import type {
 } from '../../src/services/indoorMap';
 import { fonts } from '../../src/theme';
 
-const importPlanViewer = () => import('../../planViewer/PlanViewer');
-const PlanViewer = createLazyComponent(importPlanViewer, () => null);
+const PlanViewer = createLazyComponent(
+  () => import('../../planViewer/PlanViewer'),
+  () => null,
+);
 
 /** The browser draws the plan's vectors, so it needs the viewer's code and no overlay. */
-export const prepareIndoorMap: PrepareIndoorMap = async () => {
-  // Unlike `preload`, the import rejects when the download fails.
-  await importPlanViewer();
-  await PlanViewer.preload();
-};
+export const prepareIndoorMap: PrepareIndoorMap = PlanViewer.load;
 
 export default function IndoorMap(props: IndoorMapProps) {
   return (

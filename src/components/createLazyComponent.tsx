@@ -49,6 +49,7 @@ export function createLazyComponent<Props extends object>(
     );
   }
 
+  LazyComponent.load = loadComponent;
   // A failed preload is repeated, and reported, on first render.
   LazyComponent.preload = () => loadComponent().catch(() => {});
   return LazyComponent;
