@@ -42,6 +42,7 @@ export async function payWithTestCard(
 export async function openMethodSheet(page: Page) {
   await page.getByRole('button', { name: /^Change payment method/ }).click();
   await waitForSlideIn(page.getByRole('dialog'));
+  await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
 }
 
 export async function choosePaymentMethod(page: Page, name: RegExp) {

@@ -61,6 +61,7 @@ export async function openItemSheet(page: Page, itemName: string) {
   await (await scrollToButton(page, itemName)).click();
   const sheet = page.getByRole('dialog', { name: itemName });
   await waitForSlideIn(sheet);
+  await expect(sheet.getByRole('button').last()).toBeInViewport({ ratio: 1 });
   return sheet;
 }
 
